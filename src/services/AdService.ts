@@ -1,0 +1,11 @@
+export type PlusFeature = 'budget' | 'priceAlerts' | 'cancelReminder' | 'noAds' | 'appearance';
+
+export interface AdBanner {
+  /** The Plus feature that the banner advertises. */
+  feature: PlusFeature;
+}
+
+export interface AdService {
+  /** Returns null when there is no banner to show. */
+  getBanner: () => AdBanner | null;
+}

@@ -1,0 +1,2 @@
+/** Removes the handler or timer that returned it. */
+export type Unsubscribe = () => void;
