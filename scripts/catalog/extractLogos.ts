@@ -4,9 +4,10 @@ import { icons as arcticons } from '@iconify-json/arcticons';
 import * as simpleIcons from 'simple-icons';
 
 import { LOGOS_PATH, readCatalogFile } from './catalogFiles';
+import type { LogosFile } from './fileSchemas';
 import { flattenSvg } from './flattenSvg';
 
-function extractLogo(logoKey: string): { path: string; style: 'fill' | 'stroke' } {
+function extractLogo(logoKey: string): LogosFile[string] {
   const simpleIcon = Object.values(simpleIcons).find(
     (icon) => logoKey === `simple-icons:${icon.slug}`,
   );

@@ -60,7 +60,8 @@ export function flattenSvg(svgBody: string): string {
       { name: 'convertShapeToPath', params: { convertArcs: true } },
       { name: 'removeAttrs', params: { attrs: '(g|path):(fill|stroke).*' } },
       'collapseGroups',
-      'convertPathData',
+      // Zero disables curve-to-arc conversion, whose rounded radii visibly deform circles.
+      { name: 'convertPathData', params: { makeArcs: { threshold: 0, tolerance: 0 } } },
       { name: 'mergePaths', params: { force: true } },
     ],
   });
