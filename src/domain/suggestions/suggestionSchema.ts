@@ -13,8 +13,14 @@ export const dismissedSuggestionSchema = z.object({
 export type SuggestionType = z.infer<typeof suggestionTypeSchema>;
 export type DismissedSuggestion = z.infer<typeof dismissedSuggestionSchema>;
 
+/** Why a plan is cheaper. A card for a yearly plan states the upfront price with any reason. */
+export type PlanSwitchReason = 'lowerTier' | 'student' | 'yearly' | 'rarelyUsed';
+
+export type SuggestionReason = PlanSwitchReason | 'unused' | 'family' | 'overlap';
+
 export interface Suggestion {
   type: SuggestionType;
+  reason: SuggestionReason;
   subscriptionId: string;
   targetPlanId: string | null;
   /** For an overlap, the subscription that stays. */
