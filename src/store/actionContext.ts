@@ -1,0 +1,94 @@
+import { v4 as createUuid } from 'uuid';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { applyChange } from '../domain/data/applyChange';
+import type { ChangeContext, DataChange } from '../domain/data/changeContext';
+import type { StoredData } from '../domain/data/dataSchema';
+import { revertChange } from '../domain/data/revertChange';
+import { toIsoDate } from '../domain/dates/calendar';
+import { refreshSnapshots } from '../domain/history/snapshots';
+import { MAX_SUBSCRIPTION_COUNT } from '../domain/subscriptions/subscriptionSchema';
+import type { ClockService } from '../services/ClockService';
+import type { StorageService } from '../services/StorageService';
+import type { AppStoreState } from './appStoreState';
+import { preserveUnreadableData, saveText } from './persistence';
+
+/** Reverts one action and keeps later changes. Returns false if it could not be saved. */
+export type Undo = () => boolean;
+
+/** What every action topic is built on. */
+export interface ActionContext extends Pick<StoreApi<AppStoreState>, 'getState' | 'setState'> {
+  storage: StorageService;
+  clock: ClockService;
+  /** Saves the result of `change`, then updates the state. On failure only `hasWriteFailed` changes. */
+  writeData: (change: DataChange) => boolean;
+  /** Like `writeData`, but returns an undo function, or null on failure. */
+  writeUndoableData: (change: DataChange) => Undo | null;
+  /** Replaces all data, as a restore does. Unlike `writeData`, it works on unreadable storage. */
+  replaceData: (data: StoredData) => boolean;
+}
+
+export function createActionContext(
+  { getState, setState }: StoreApi<AppStoreState>,
+  storage: StorageService,
+  clock: ClockService,
+): ActionContext {
+  function createChangeContext(): ChangeContext {
+    const now = clock.getNow();
+    return { today: toIsoDate(now), now: now.toISOString(), createId: () => createUuid() };
+  }
+
+  function reportWriteFailure(): false {
+    setState({ hasWriteFailed: true });
+    return false;
+  }
+
+  function commitState(nextState: Partial<AppStoreState> & { data: StoredData }): boolean {
+    if (!saveText(storage, 'data', JSON.stringify(nextState.data))) {
+      return reportWriteFailure();
+    }
+    setState(nextState);
+    return true;
+  }
+
+  /** Returns the data that was written, or null on failure. */
+  function commitChange(change: DataChange): StoredData | null {
+    const { data, storageStatus } = getState();
+    if (storageStatus === 'unreadable') {
+      reportWriteFailure();
+      return null;
+    }
+    const context = createChangeContext();
+    const nextData = applyChange(data, change, context);
+    const isSaved = nextData === data || commitState({ data: nextData, today: context.today });
+    return isSaved ? nextData : null;
+  }
+
+  function writeData(change: DataChange): boolean {
+    return commitChange(change) !== null;
+  }
+
+  function writeUndoableData(change: DataChange): Undo | null {
+    const before = getState().data;
+    const after = commitChange(change);
+    if (after === null) {
+      return null;
+    }
+    return () => {
+      const { subscriptions } = revertChange({ before, after, current: getState().data });
+      return subscriptions.length > MAX_SUBSCRIPTION_COUNT
+        ? reportWriteFailure()
+        : writeData((current) => revertChange({ before, after, current }));
+    };
+  }
+
+  function replaceData(data: StoredData): boolean {
+    if (getState().storageStatus === 'unreadable' && !preserveUnreadableData(storage)) {
+      return reportWriteFailure();
+    }
+    const { today } = createChangeContext();
+    return commitState({ data: refreshSnapshots(data, today), today, storageStatus: 'ok' });
+  }
+
+  return { getState, setState, storage, clock, writeData, writeUndoableData, replaceData };
+}

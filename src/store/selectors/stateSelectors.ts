@@ -1,0 +1,12 @@
+import type { AppStoreState } from '../appStoreState';
+
+export const selectToday = (state: AppStoreState) => state.today;
+export const selectCatalog = (state: AppStoreState) => state.catalog;
+export const selectSettings = (state: AppStoreState) => state.data.settings;
+export const selectStatus = (state: AppStoreState) => state.data.settings.status;
+export const selectRecords = (state: AppStoreState) => state.data.subscriptions;
+export const selectUsageAnswers = (state: AppStoreState) => state.data.usageAnswers;
+
+/** The cancellation that the user is to handle now, or null if the queue is empty. */
+export const selectPendingCancellation = (state: AppStoreState) =>
+  state.data.pendingCancellations[0] ?? null;
