@@ -101,6 +101,7 @@ export default defineConfig(
   { linterOptions: { noInlineConfig: true } },
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,

@@ -13,12 +13,18 @@ module.exports = {
   testEnvironmentOptions: { timeZone: 'Asia/Tokyo' },
   roots: ['src', 'dev', 'test', 'scripts'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup/layoutEvents.js'],
   setupFilesAfterEnv: [
     './test/setup/hermesRuntime.ts',
     './test/setup/nativeLibraries.ts',
     './test/setup/consoleErrors.ts',
   ],
+  moduleNameMapper: {
+    // Metro uses these sources. Jest would pick the CommonJS builds, whose worklets do not work.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   // The first render in a file also transforms React Native's lazily loaded modules.
