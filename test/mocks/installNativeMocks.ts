@@ -1,0 +1,29 @@
+import { installFileMocks } from './installFileMocks';
+import { installHapticsMock } from './installHapticsMock';
+import { installKeychainMock } from './installKeychainMock';
+import { installLocalizeMock } from './installLocalizeMock';
+import { installMmkvMock } from './installMmkvMock';
+import { installNotifeeMock } from './installNotifeeMock';
+import { registerNativeModule } from './nativeRuntime';
+
+function installAppTurboModuleMocks() {
+  registerNativeModule('SenteiAppIcon', { setIcon: () => Promise.resolve() });
+  registerNativeModule('SenteiPrivacyOverlay', { setEnabled: jest.fn() });
+  registerNativeModule('SenteiWidget', { setTimeline: jest.fn() });
+  registerNativeModule('SenteiPurchase', {
+    startObserving: jest.fn(),
+    getDisplayPrice: () => Promise.resolve('¥980'),
+    checkEntitlement: () => Promise.resolve(false),
+    onEntitlementChange: () => ({ remove: jest.fn() }),
+  });
+}
+
+/** Mocks every native dependency of index.js, as on a new install on an English-language phone. */
+export function installNativeMocks() {
+  installAppTurboModuleMocks();
+  installFileMocks();
+  installHapticsMock();
+  installKeychainMock();
+  installLocalizeMock(['en-JP']);
+  return { mmkv: installMmkvMock(), notifee: installNotifeeMock({ status: 'notDetermined' }) };
+}
