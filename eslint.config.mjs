@@ -9,7 +9,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 /** The directories of `src/` that each directory may import, in addition to `domain`. */
 const ALLOWED_LAYER_IMPORTS = {
   domain: [],
-  i18n: ['services'],
+  i18n: ['services', 'store'],
   services: [],
   store: ['services'],
   theme: ['services', 'store'],

@@ -1,0 +1,4 @@
+import type { priceChanges as en } from '../en/priceChanges';
+import type { Translation } from '../Translation';
+
+export const priceChanges: Translation<typeof en> = {};
