@@ -1,0 +1,135 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { Easing, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles } from '../../theme/createUseStyles';
+import { GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../../theme/tokens';
+import { Text } from '../primitives/Text';
+import { useOverlayActions } from './overlayStore';
+import { useBackPress } from './useBackPress';
+
+const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const EXITING = FadeOut.duration(120);
+
+interface SheetProps {
+  /** A logo or an icon badge above the title. */
+  illustration?: ReactNode;
+  title: string;
+  message?: string;
+  /** Called on a swipe down, a backdrop press or Android Back. It must unmount the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Its children render in a portal, so they see
+ * the app's root contexts and not those of the screen.
+ */
+export function Sheet({ illustration, title, message, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { registerSheet } = useOverlayActions();
+
+  useBackPress(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    return registerSheet();
+  }, [registerSheet]);
+
+  return (
+    <Portal>
+      <Animated.View exiting={EXITING} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          // As one accessible element, the sheet would hide its controls from VoiceOver.
+          accessible={false}
+          enablePanDownToClose
+          topInset={insets.top + spacing.sm}
+          animationConfigs={ANIMATION}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          style={styles.sheet}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              <View style={styles.header}>
+                {illustration}
+                <Text role="heading" variant="title" isCentered style={styles.text}>
+                  {title}
+                </Text>
+                {message !== undefined && (
+                  <Text color="muted" isCentered style={styles.text}>
+                    {message}
+                  </Text>
+                )}
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({ colors, windowWidth }) => ({
+  sheet: { marginHorizontal: Math.max(0, (windowWidth - MAX_CONTENT_WIDTH) / 2) },
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handleArea: { alignItems: 'center', paddingVertical: spacing.md },
+  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.track },
+  content: { gap: spacing.md - 2, paddingHorizontal: GUTTER, paddingTop: spacing.sm },
+  header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  text: { alignSelf: 'stretch' },
+}));

@@ -1,0 +1,71 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { createUseStyles } from '../../theme/createUseStyles';
+import { useTheme } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { useFieldStyles } from './useFieldStyles';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** For screen readers. A `Section` around the field shows the visible label. */
+  label: string;
+  error?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, error, icon, trailing, onFocus, onBlur, ...inputProps } = props;
+  const { colors } = useTheme();
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={fieldStyles.field}>
+      <View
+        style={[
+          fieldStyles.frame,
+          isFocused && fieldStyles.focused,
+          error !== undefined && fieldStyles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} size={22} color="muted" />}
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          allowFontScaling={false}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.primary}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+        {trailing}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({ colors, typography }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontSize: typography.lead.fontSize,
+    color: colors.text,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+}));

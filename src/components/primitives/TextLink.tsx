@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface TextLinkProps {
+  label: string;
+  onPress: () => void;
+  /** Replaces `label` for screen readers when the label needs its context. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+}
+
+/** A small text action that aligns with the text around it and keeps a full-size target. */
+export function TextLink({ label, onPress, accessibilityLabel = label, icon }: TextLinkProps) {
+  return (
+    <Pressable label={accessibilityLabel} onPress={onPress} style={styles.link}>
+      <Text variant="detailStrong" color="primary" style={styles.label}>
+        {label}
+      </Text>
+      {icon && <Icon name={icon} size={18} color="primary" />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});
