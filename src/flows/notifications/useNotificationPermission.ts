@@ -1,0 +1,25 @@
+import { useServices } from '../../services/useServices';
+import { useAppActions, useAppStore } from '../../store/useAppStore';
+
+export function useNotificationPermission() {
+  const { notifications, links } = useServices();
+  const { setNotificationPermission } = useAppActions();
+  const permission = useAppStore((state) => state.notificationPermission);
+
+  /** Shows the system prompt. A failed request counts as a denial, which Home then explains. */
+  async function requestPermission(): Promise<void> {
+    const result = await notifications.requestPermission().catch(() => 'denied' as const);
+    setNotificationPermission(result);
+  }
+
+  /** Shows the system prompt while the system still allows it, and otherwise its settings. */
+  function enableNotifications(): void {
+    void (permission === 'notDetermined' ? requestPermission() : links.openSystemSettings());
+  }
+
+  return {
+    isPermissionMissing: permission === 'denied' || permission === 'notDetermined',
+    requestPermission,
+    enableNotifications,
+  };
+}

@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useAppStore } from '../store/useAppStore';
+import type { RootStackParamList } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack() {
+  const isOnboardingComplete = useAppStore((state) => state.data.settings.isOnboardingComplete);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isOnboardingComplete ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
