@@ -54,12 +54,12 @@ export function createActionContext(
   /** Returns the data that was written, or null on failure. */
   function commitChange(change: DataChange): StoredData | null {
     const { data, storageStatus } = getState();
-    if (storageStatus === 'unreadable') {
+    const context = createChangeContext();
+    const nextData = applyChange(data, change, context);
+    if (storageStatus === 'unreadable' || nextData.subscriptions.length > MAX_SUBSCRIPTION_COUNT) {
       reportWriteFailure();
       return null;
     }
-    const context = createChangeContext();
-    const nextData = applyChange(data, change, context);
     const isSaved = nextData === data || commitState({ data: nextData, today: context.today });
     return isSaved ? nextData : null;
   }
@@ -71,15 +71,9 @@ export function createActionContext(
   function writeUndoableData(change: DataChange): Undo | null {
     const before = getState().data;
     const after = commitChange(change);
-    if (after === null) {
-      return null;
-    }
-    return () => {
-      const { subscriptions } = revertChange({ before, after, current: getState().data });
-      return subscriptions.length > MAX_SUBSCRIPTION_COUNT
-        ? reportWriteFailure()
-        : writeData((current) => revertChange({ before, after, current }));
-    };
+    return after === null
+      ? null
+      : () => writeData((current) => revertChange({ before, after, current }));
   }
 
   function replaceData(data: StoredData): boolean {
