@@ -8,6 +8,7 @@ import { OverlayHost } from './components/overlays/OverlayHost';
 import { createOverlayStore, OverlayContext } from './components/overlays/overlayStore';
 import { Flows } from './flows/Flows';
 import { createFlowStore, FlowContext } from './flows/flowStore';
+import { AppLock } from './flows/lock/AppLock';
 import { LocalizationProvider } from './i18n/LocalizationProvider';
 import { RootStack } from './navigation/RootStack';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
@@ -24,12 +25,14 @@ export function App({ services }: { services: AppServices }) {
       <ErrorBoundary>
         <DeviceSync />
         <UiStateProviders>
-          <ThemedNavigationContainer>
-            <OverlayHost>
-              <RootStack />
-              <Flows />
-            </OverlayHost>
-          </ThemedNavigationContainer>
+          <AppLock>
+            <ThemedNavigationContainer>
+              <OverlayHost>
+                <RootStack />
+                <Flows />
+              </OverlayHost>
+            </ThemedNavigationContainer>
+          </AppLock>
         </UiStateProviders>
       </ErrorBoundary>
     </AppProviders>

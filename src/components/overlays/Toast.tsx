@@ -8,6 +8,7 @@ import { ANIMATION_DURATION_MS, radius, spacing } from '../../theme/tokens';
 import { getTabBarInset } from '../layout/tabBarLayout';
 import { Button } from '../primitives/Button';
 import { Text } from '../primitives/Text';
+import { useIsContentHidden } from './contentVisibility';
 import { useOverlayActions, useOverlayState } from './overlayStore';
 
 const MESSAGE_DURATION_MS = 3500;
@@ -21,9 +22,11 @@ export function Toast() {
   const dockHeight = useOverlayState((state) => state.dockHeight);
   const isSheetOpen = useOverlayState((state) => state.openSheetCount > 0);
   const { hideToast } = useOverlayActions();
+  const isHidden = useIsContentHidden();
 
+  // Behind the lock screen, the announcement and the timeout wait for the unlock.
   useEffect(() => {
-    if (!toast) {
+    if (!toast || isHidden) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -31,7 +34,7 @@ export function Toast() {
     return () => {
       clearTimeout(timer);
     };
-  }, [toast, hideToast]);
+  }, [toast, isHidden, hideToast]);
 
   if (!toast) {
     return null;

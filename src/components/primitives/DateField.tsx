@@ -6,6 +6,7 @@ import { useLocalization } from '../../i18n/localization';
 import { useServices } from '../../services/useServices';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { useIsContentHidden } from '../overlays/contentVisibility';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -28,6 +29,7 @@ export function DateField({ label, value, onChange, error, ...dateRange }: DateF
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isHidden = useIsContentHidden();
   const dateText = formatDate(value, 'full');
 
   return (
@@ -51,7 +53,8 @@ export function DateField({ label, value, onChange, error, ...dateRange }: DateF
         <Icon name="calendar-outline" size={22} color="muted" />
       </Pressable>
       <FieldError message={error} />
-      {isPickerOpen && (
+      {/* Android's picker is a native dialog, which would stay above the lock screen. */}
+      {isPickerOpen && !isHidden && (
         <DatePicker
           {...dateRange}
           value={value}

@@ -4,6 +4,7 @@ export const selectToday = (state: AppStoreState) => state.today;
 export const selectCatalog = (state: AppStoreState) => state.catalog;
 export const selectSettings = (state: AppStoreState) => state.data.settings;
 export const selectStatus = (state: AppStoreState) => state.data.settings.status;
+export const selectIsLockEnabled = (state: AppStoreState) => state.data.settings.lockEnabled;
 export const selectRecords = (state: AppStoreState) => state.data.subscriptions;
 export const selectUsageAnswers = (state: AppStoreState) => state.data.usageAnswers;
 
