@@ -1,7 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { IconBadge } from '../../components/primitives/IconBadge';
+import { ListGroup } from '../../components/primitives/ListGroup';
+import { ListRow } from '../../components/primitives/ListRow';
+import { SegmentedControl } from '../../components/primitives/SegmentedControl';
+import { statusSchema } from '../../domain/settings/settingsSchema';
 import { useLocalization } from '../../i18n/localization';
+import { selectStatus } from '../../store/selectors/stateSelectors';
+import { useAppActions, useAppStore } from '../../store/useAppStore';
+import { DisplaySection } from './DisplaySection';
+import { NotificationSection } from './NotificationSection';
+import { PlusCard } from './PlusCard';
+import { PrivacySection } from './PrivacySection';
 
 export function SettingsScreen() {
   const { t } = useLocalization();
-  return <TabScreen title={t('app.tabs.Settings')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const selectedStatus = useAppStore(selectStatus);
+  const { updateSettings } = useAppActions();
+
+  return (
+    <TabScreen title={t('app.tabs.Settings')}>
+      <ScrollContent>
+        <PlusCard />
+        <SegmentedControl
+          label={t('settings.status')}
+          options={statusSchema.options}
+          getOptionLabel={(status) => t(`common.status.${status}`)}
+          value={selectedStatus}
+          onChange={(status) => updateSettings({ status })}
+        />
+        <NotificationSection />
+        <PrivacySection />
+        <DisplaySection />
+        <Section title={t('settings.app')}>
+          <ListGroup>
+            <ListRow
+              leading={<IconBadge name="information-outline" />}
+              title={t('settings.about')}
+              titleVariant="rowLabel"
+              subtitle={t('settings.aboutHint')}
+              hasChevron
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListGroup>
+        </Section>
+      </ScrollContent>
+    </TabScreen>
+  );
 }

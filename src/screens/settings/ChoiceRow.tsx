@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
+import type { ChoiceProps } from '../../components/primitives/ChoiceProps';
+import type { IconName } from '../../components/primitives/Icon';
+import { IconBadge } from '../../components/primitives/IconBadge';
+import { ListRow } from '../../components/primitives/ListRow';
+
+interface ChoiceRowProps<Value extends string> extends ChoiceProps<Value> {
+  icon: IconName;
+  value: Value;
+}
+
+/** Shows a setting's current value, and opens a sheet of its options. */
+export function ChoiceRow<Value extends string>({ icon, ...choiceProps }: ChoiceRowProps<Value>) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconBadge name={icon} />}
+        title={choiceProps.label}
+        titleVariant="rowLabel"
+        value={choiceProps.getOptionLabel(choiceProps.value)}
+        hasChevron
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <ChoiceSheet {...choiceProps} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Section } from '../../components/layout/Section';
+import { IconBadge } from '../../components/primitives/IconBadge';
+import { ListGroup } from '../../components/primitives/ListGroup';
+import { ListRow } from '../../components/primitives/ListRow';
+import { settingsSchema } from '../../domain/settings/settingsSchema';
+import { useLocalization } from '../../i18n/localization';
+import { selectSettings } from '../../store/selectors/stateSelectors';
+import { useAppActions, useAppStore } from '../../store/useAppStore';
+import { ChoiceRow } from './ChoiceRow';
+import { PlusFeatureRow } from './PlusFeatureRow';
+
+export function DisplaySection() {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const settings = useAppStore(selectSettings);
+  const { updateSettings } = useAppActions();
+  const appearanceRowProps = {
+    leading: <IconBadge name="palette-outline" />,
+    title: t('settings.appearance'),
+    onPress: () => navigation.navigate('Appearance'),
+  };
+
+  return (
+    <Section title={t('settings.display')}>
+      <ListGroup>
+        <ChoiceRow
+          icon="translate"
+          label={t('settings.language')}
+          options={settingsSchema.shape.language.options}
+          getOptionLabel={(language) => t(`settings.languages.${language}`)}
+          value={settings.language}
+          onChange={(language) => updateSettings({ language })}
+        />
+        <ChoiceRow
+          icon="theme-light-dark"
+          label={t('settings.colorScheme')}
+          options={settingsSchema.shape.colorScheme.options}
+          getOptionLabel={(colorScheme) => t(`settings.colorSchemes.${colorScheme}`)}
+          value={settings.colorScheme}
+          onChange={(colorScheme) => updateSettings({ colorScheme })}
+        />
+        {settings.plus ? (
+          <ListRow {...appearanceRowProps} titleVariant="rowLabel" hasChevron />
+        ) : (
+          <PlusFeatureRow {...appearanceRowProps} />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { AppMark } from '../../components/primitives/AppMark';
+import { Card } from '../../components/primitives/Card';
+import { Icon } from '../../components/primitives/Icon';
+import { ListRow } from '../../components/primitives/ListRow';
+import { useLocalization } from '../../i18n/localization';
+import { useAppStore } from '../../store/useAppStore';
+import { spacing } from '../../theme/tokens';
+
+export function PlusCard() {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const isPlus = useAppStore((state) => state.data.settings.plus);
+
+  return (
+    <Card variant="hero" isPadded={false} style={styles.card}>
+      <ListRow
+        leading={<AppMark size={44} />}
+        title={t('settings.plusTitle')}
+        subtitle={t(isPlus ? 'settings.plusOwned' : 'settings.plusOffer')}
+        accessory={isPlus && <Icon name="check-decagram" size={24} color="primary" />}
+        hasChevron={!isPlus}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs + 2 },
+});
