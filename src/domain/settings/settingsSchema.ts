@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const statusSchema = z.enum(['student', 'worker']);
+export const sortOrderSchema = z.enum(['nextCharge', 'price', 'name']);
 export const accentColorSchema = z.enum(['violet', 'ocean', 'emerald', 'sakura', 'amber']);
 
 export const settingsSchema = z.object({
@@ -8,6 +9,7 @@ export const settingsSchema = z.object({
   status: statusSchema,
   language: z.enum(['system', 'en', 'ja']),
   colorScheme: z.enum(['system', 'light', 'dark']),
+  sortOrder: sortOrderSchema,
   lockEnabled: z.boolean(),
   notify: z.object({
     usage: z.boolean(),
@@ -24,6 +26,7 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type Status = z.infer<typeof statusSchema>;
+export type SortOrder = z.infer<typeof sortOrderSchema>;
 export type AccentColor = z.infer<typeof accentColorSchema>;
 export type Language = Exclude<Settings['language'], 'system'>;
 export type ColorScheme = Exclude<Settings['colorScheme'], 'system'>;
@@ -33,6 +36,7 @@ export const DEFAULT_SETTINGS: Settings = {
   status: 'worker',
   language: 'system',
   colorScheme: 'system',
+  sortOrder: 'nextCharge',
   lockEnabled: false,
   notify: { usage: true, trial: true, cancelReminder: true, priceRise: true },
   themeColor: 'violet',

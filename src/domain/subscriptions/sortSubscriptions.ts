@@ -1,11 +1,9 @@
 import type { Catalog } from '../catalog/indexCatalog';
 import { compareChronologically } from '../dates/calendar';
-import type { Language } from '../settings/settingsSchema';
+import type { Language, SortOrder } from '../settings/settingsSchema';
 import { getDisplayName } from './displayNames';
 import type { Subscription } from './subscriptionSchema';
 import { getMonthlyEquivalent } from './totals';
-
-export type SortOrder = 'nextCharge' | 'price' | 'name';
 
 /** Soonest first. Subscriptions without a next charge come last. */
 export function compareByNextCharge(first: Subscription, second: Subscription): number {
