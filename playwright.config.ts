@@ -1,3 +1,55 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
-export default defineConfig({ testDir: 'test/e2e', testMatch: '**/*.spec.ts' });
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+// The production build is served on the port after the dev server's.
+const devServerPort = Number(process.env.E2E_PORT ?? 5290);
+const buildPort = devServerPort + 1;
+
+function findChromium(): string {
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (executablePath === undefined) {
+    throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '**/*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Asia/Tokyo',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    // Only a development build logs React's and the libraries' errors, so every test runs on it.
+    { name: 'dev-server', use: { baseURL: `http://localhost:${devServerPort}` } },
+    {
+      name: 'build',
+      testMatch: '**/smoke.spec.ts',
+      use: { baseURL: `http://localhost:${buildPort}` },
+    },
+  ],
+  webServer: [
+    { command: `vite --port ${devServerPort} --strictPort`, port: devServerPort },
+    {
+      command: `vite build && vite preview --port ${buildPort} --strictPort`,
+      port: buildPort,
+      timeout: 300_000,
+    },
+  ],
+});

@@ -49,11 +49,7 @@ export function createTestServices(options: TestServicesOptions = {}): FakeServi
     },
   });
   if (data) {
-    const settings = {
-      isOnboardingComplete: true,
-      catalogVersion: catalog.catalogVersion,
-      ...data.settings,
-    };
+    const settings = { catalogVersion: catalog.catalogVersion, ...data.settings };
     services.storage.setString('data', JSON.stringify(buildStoredData({ ...data, settings })));
   }
   return services;

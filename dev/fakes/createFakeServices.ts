@@ -8,7 +8,7 @@ import { createFakeBackButton } from './fakeBackButton';
 import { createFakeCatalogClient } from './fakeCatalogClient';
 import { createFakeClock } from './fakeClock';
 import { FakeDatePicker } from './FakeDatePicker';
-import { createFakeDevice, type DeviceState } from './fakeDevice';
+import { createFakeDevice, type DeviceState, NEW_INSTALL_STATE } from './fakeDevice';
 import { createFakeFiles, type FileTransfer } from './fakeFiles';
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakeLinks } from './fakeLinks';
@@ -45,8 +45,16 @@ export function createFakeServices(options: FakeServicesOptions) {
   }
   const appState = createFakeAppState(device);
   const systemUi = createFakeSystemUi(device, options.waitForUser ?? (() => Promise.resolve()));
+  const storage = createFakeStorage(device, options.storageBackend);
+
+  /** Erases what belongs to the installed app. The store account keeps its purchase. */
+  function uninstallApp(): void {
+    storage.clear();
+    device.setState(NEW_INSTALL_STATE);
+  }
 
   return {
+    uninstallApp,
     device,
     systemUi,
     ads: createFakeAds(),
@@ -66,7 +74,7 @@ export function createFakeServices(options: FakeServicesOptions) {
     notifications: createFakeNotifications(device, clock, systemUi),
     privacyOverlay: createFakePrivacyOverlay(device),
     purchases: createFakePurchases(device, systemUi),
-    storage: createFakeStorage(device, options.storageBackend),
+    storage,
     widget: createFakeWidget(device, clock),
   };
 }

@@ -55,7 +55,18 @@ export interface DeviceState {
 
 export type FakeDevice = StoreApi<DeviceState>;
 
+export const NEW_INSTALL_STATE = {
+  notificationPermission: 'notDetermined',
+  notificationLabels: null,
+  pendingNotifications: [],
+  deliveredNotifications: [],
+  iconName: 'violet',
+  isPrivacyOverlayEnabled: false,
+  widgetTimeline: null,
+} satisfies Partial<DeviceState>;
+
 const DEFAULT_DEVICE_STATE: DeviceState = {
+  ...NEW_INSTALL_STATE,
   appState: 'active',
   systemUiAppState: 'inactive',
   clockOffsetMs: 0,
@@ -63,11 +74,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   systemColorScheme: 'light',
   colorSchemeOverride: null,
   fontScale: 1,
-  notificationPermission: 'notDetermined',
   permissionResponse: 'granted',
-  notificationLabels: null,
-  pendingNotifications: [],
-  deliveredNotifications: [],
   authenticationMethod: 'faceId',
   authenticationOutcome: 'authenticated',
   storeConnection: 'online',
@@ -77,9 +84,6 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   isLinkFailing: false,
   isStorageFailing: false,
   isIconChangeFailing: false,
-  iconName: 'violet',
-  isPrivacyOverlayEnabled: false,
-  widgetTimeline: null,
 };
 
 export function createFakeDevice(initialState: Partial<DeviceState> = {}): FakeDevice {

@@ -6,7 +6,12 @@ import type {
   OpenedNotification,
 } from '../../src/services/NotificationService';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
-import type { DeviceNotification, DeviceState, FakeDevice } from './fakeDevice';
+import {
+  type DeviceNotification,
+  type DeviceState,
+  type FakeDevice,
+  subscribeToValue,
+} from './fakeDevice';
 import type { FakeSystemUi } from './fakeSystemUi';
 
 /** Android's limit, which is below the 64 of iOS. The latest notifications are dropped. */
@@ -45,8 +50,11 @@ export function createFakeNotifications(
       .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
       .slice(0, MAX_PENDING_NOTIFICATION_COUNT);
     device.setState({ pendingNotifications });
+  }
+
+  function restartDeliveryTimer(): void {
     cancelDeliveryTimer?.();
-    const [next] = pendingNotifications;
+    const [next] = getPending();
     cancelDeliveryTimer =
       next &&
       clock.setTimer(new Date(next.at), () => {
@@ -85,7 +93,8 @@ export function createFakeNotifications(
     }
   }
 
-  setPending(getPending());
+  restartDeliveryTimer();
+  subscribeToValue(device, (state) => state.pendingNotifications, restartDeliveryTimer);
 
   return {
     getPermissionStatus: () => Promise.resolve(device.getState().notificationPermission),
