@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AboutScreen } from '../screens/about/AboutScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useAppStore } from '../store/useAppStore';
 import type { RootStackParamList } from './routes';
@@ -14,6 +15,7 @@ export function RootStack() {
       {isOnboardingComplete ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
