@@ -1,7 +1,14 @@
-import { useFlowStore } from './flowStore';
+import { ApplyFlow } from './apply/ApplyFlow';
+import { CancellationFlow } from './cancellation/CancellationFlow';
+import { MarkCancelledSheet } from './cancellation/MarkCancelledSheet';
 
 /** What spans screens. Mounted once, above the navigator. */
 export function Flows() {
-  useFlowStore((state) => state.sheet);
-  return null;
+  return (
+    <>
+      <MarkCancelledSheet />
+      <CancellationFlow />
+      <ApplyFlow />
+    </>
+  );
 }

@@ -1,6 +1,8 @@
 import { createStore, useStore } from 'zustand';
 
 import { createRequiredContext } from '../createRequiredContext';
+import type { AppliedReview } from '../domain/suggestions/reviewResult';
+import type { Undo } from '../store/actionContext';
 
 /** A sheet that any screen or notification can open. One is open at a time. */
 export type FlowSheet =
@@ -8,8 +10,17 @@ export type FlowSheet =
   | { kind: 'trial'; subscriptionId: string }
   | { kind: 'markCancelled'; subscriptionId: string };
 
+export interface UndoableReview extends AppliedReview {
+  /** One undo function per write, latest first. */
+  undoStack: Undo[];
+}
+
 interface FlowState {
   sheet: FlowSheet | null;
+  /** The review whose result has not been closed yet. */
+  appliedReview: UndoableReview | null;
+  /** The URL of the current cancellation's page, if opening it failed. */
+  failedCancellationUrl: string | null;
   openSheet: (sheet: FlowSheet) => void;
   closeSheet: () => void;
 }
@@ -17,6 +28,8 @@ interface FlowState {
 export function createFlowStore() {
   return createStore<FlowState>((set) => ({
     sheet: null,
+    appliedReview: null,
+    failedCancellationUrl: null,
     openSheet: (sheet) => set({ sheet }),
     closeSheet: () => set({ sheet: null }),
   }));
@@ -25,7 +38,7 @@ export function createFlowStore() {
 const [FlowContext, useFlowStoreApi] =
   createRequiredContext<ReturnType<typeof createFlowStore>>('Flow');
 
-export { FlowContext };
+export { FlowContext, useFlowStoreApi };
 
 export function useFlowStore<Selection>(selector: (state: FlowState) => Selection): Selection {
   return useStore(useFlowStoreApi(), selector);

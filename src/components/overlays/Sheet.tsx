@@ -15,6 +15,7 @@ import { GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
 import { useOverlayActions } from './overlayStore';
 import { useBackPress } from './useBackPress';
+import { useIsTouchBlocked } from './useIsTouchBlocked';
 
 const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const EXITING = FadeOut.duration(120);
@@ -26,6 +27,8 @@ interface SheetProps {
   message?: string;
   /** Called on a swipe down, a backdrop press or Android Back. It must unmount the sheet. */
   onClose: () => void;
+  /** Identifies the content. The second tap of a double tap does not reach a new step. */
+  stepKey?: string;
   children: ReactNode;
 }
 
@@ -33,10 +36,11 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. Its children render in a portal, so they see
  * the app's root contexts and not those of the screen.
  */
-export function Sheet({ illustration, title, message, onClose, children }: SheetProps) {
+export function Sheet({ illustration, title, message, onClose, stepKey, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { registerSheet } = useOverlayActions();
+  const isTouchBlocked = useIsTouchBlocked(stepKey);
 
   useBackPress(onClose);
   useEffect(() => {
@@ -64,7 +68,11 @@ export function Sheet({ illustration, title, message, onClose, children }: Sheet
               role="dialog"
               aria-label={title}
               onAccessibilityEscape={onClose}
-              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+                isTouchBlocked && styles.blocked,
+              ]}
             >
               <View style={styles.header}>
                 {illustration}
@@ -81,6 +89,8 @@ export function Sheet({ illustration, title, message, onClose, children }: Sheet
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {/* Covers the backdrop, where a second tap would close the sheet. */}
+        {isTouchBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </Animated.View>
     </Portal>
   );
@@ -130,6 +140,7 @@ const useStyles = createUseStyles(({ colors, windowWidth }) => ({
   handleArea: { alignItems: 'center', paddingVertical: spacing.md },
   handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.track },
   content: { gap: spacing.md - 2, paddingHorizontal: GUTTER, paddingTop: spacing.sm },
+  blocked: { pointerEvents: 'none' },
   header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   text: { alignSelf: 'stretch' },
 }));

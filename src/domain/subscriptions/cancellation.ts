@@ -12,19 +12,28 @@ export interface CancellationPage {
   officialUrl: string | null;
 }
 
+function getProviderUrl({ route, billingProvider }: SubscriptionRecord): string | null {
+  const provider = getProviderForRoute(route, billingProvider);
+  return provider === null ? null : BILLING_PROVIDER_URLS[provider];
+}
+
 export function getCancellationPage(
   record: SubscriptionRecord,
   catalog: Catalog,
 ): CancellationPage {
   const service = findService(catalog, record.serviceId);
   const catalogUrl = service?.routes.find(({ route }) => route === record.route)?.cancelUrl;
-  const provider = getProviderForRoute(record.route, record.billingProvider);
-  const providerUrl = provider === null ? null : BILLING_PROVIDER_URLS[provider];
+  const providerUrl = getProviderUrl(record);
   const storeUrl = record.route === 'appstore' ? providerUrl : null;
   return {
     url: record.cancelUrl ?? storeUrl ?? catalogUrl ?? providerUrl,
     officialUrl: service?.officialUrl ?? null,
   };
+}
+
+/** Returns the page of the store or carrier that bills `record`, or else the official site. */
+export function getPlanChangeUrl(record: SubscriptionRecord, catalog: Catalog): string | null {
+  return getProviderUrl(record) ?? findService(catalog, record.serviceId)?.officialUrl ?? null;
 }
 
 /** Returns the day before the next renewal, or null unless that day is after `today`. */

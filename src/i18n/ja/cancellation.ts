@@ -1,4 +1,46 @@
 import type { cancellation as en } from '../en/cancellation';
 import type { Translation } from '../Translation';
 
-export const cancellation: Translation<typeof en> = {};
+export const cancellation: Translation<typeof en> = {
+  ready: {
+    title: '{{name}}を解約する',
+    message: '解約ページで手続きをしたら、この画面に戻って記録しましょう。',
+  },
+  question: {
+    title: '{{name}}は解約できましたか？',
+    message: '「はい」を選ぶまで、リストは変わりません。',
+  },
+  noPage: {
+    title: '{{name}}の解約ページは未登録です',
+    message: 'URLを登録するか、サービス側で直接手続きしてください。',
+  },
+  openFailed: {
+    title: 'ページを開けませんでした',
+    message: '{{name}}の解約ページをこの端末で開けませんでした。',
+  },
+  mark: {
+    title: '{{name}}を解約済みにする',
+    message: 'Senteiでは解約の手続きはできません。サービス側でも必ず解約してください。',
+  },
+  date: {
+    label: '解約日',
+    today: '今日（{{date}}）',
+    beforeCharge: '次の請求日の前日（{{date}}）',
+    picked: '日付を選ぶ',
+    aheadNote: '{{date}}までは「解約予定」としてリストに残ります。',
+  },
+  progress: '解約 {{position}} / {{totalCount}}件',
+  openPage: '解約ページを開く',
+  openAgain: 'もう一度ページを開く',
+  openOfficialSite: '公式サイトを開く',
+  addUrl: 'URLを登録する',
+  editUrl: 'URLを編集する',
+  markCancelled: '解約済みにする',
+  confirm: 'はい、解約しました',
+  deny: 'まだしていない',
+  skip: 'スキップ',
+  stop: 'ここで終える',
+  marked: '{{name}}を解約済みにしました',
+  markedAhead: '{{name}}を{{date}}に解約予定にしました',
+  linkFailed: 'この端末ではリンクを開けませんでした',
+};

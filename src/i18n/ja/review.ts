@@ -1,4 +1,84 @@
 import type { review as en } from '../en/review';
 import type { Translation } from '../Translation';
 
-export const review: Translation<typeof en> = {};
+export const review: Translation<typeof en> = {
+  budget: '予算',
+  projectedTotal: '見直し後の月額',
+  previousTotal: '見直し前は{{amount}}',
+  yearlySaving: '年間{{amount}}の節約',
+  maximumSaving: '提案を選ぶと最大で月{{amount}}の節約',
+  tickHint: '提案を選ぶと見直し後の金額がわかります',
+  apply: '{{count}}件の見直しを進める',
+  dockTotal: '見直し後 {{amount}}',
+  monthlySaving: '月{{amount}}の節約',
+  group: {
+    cancel: '解約の候補',
+    cheaperPlan: 'もっと安いプラン',
+    overlap: '内容の重複',
+    family: 'ファミリープラン',
+  },
+  reason: {
+    unused: 'この1か月は利用なし',
+    rarelyUsed: '利用は月に数回だけ',
+    lowerTier: '月数回なら下位プランに',
+    student: '学割が使えます',
+    yearly: '年払いでお得に',
+    family: '家族で分けるとお得',
+    overlap: '{{name}}と重複',
+  },
+  terms: {
+    month: '{{plan}}・月額{{price}}',
+    year: '{{plan}}・1年分{{price}}を一括払い',
+    share: '{{terms}}。{{shareCount}}人なら1人あたり月{{amount}}',
+    nextCharge: '次回は{{date}}に{{price}}の請求',
+  },
+  action: { switch: '「{{plan}}」に変更', cancel: '{{name}}を解約' },
+  hide: '今回は見送る',
+  hiddenToast: '{{name}}の提案を見送りました',
+  hiddenTitle: '見送った提案',
+  showAgain: '再表示',
+  showAllAgain: 'すべて再表示する',
+  share: {
+    title: '何人で料金を分けますか？',
+    message: '{{terms}}。自分を含めた人数を選ぶと、1人分の金額で記録します。',
+    option: '{{shareCount}}人',
+    each: '1人あたり月{{amount}}',
+  },
+  checkIn: {
+    title: '{{count}}件の利用状況をチェック',
+    message: '1件1タップで、節約できる金額がわかります。',
+    start: '始める',
+    startFirst: '節約できるか調べる',
+  },
+  empty: {
+    title: '見直すサブスクはまだありません',
+    message: 'サブスクを登録すると、安いプランや重複、使っていないサービスを見つけます。',
+    add: '最初のサブスクを追加',
+  },
+  noSuggestions: {
+    title: 'ムダは見つかりませんでした',
+    message: '今は提案がありません。利用状況に答えるたびに、あらためてチェックします。',
+  },
+  allHidden: {
+    title: '提案はすべて見送り中です',
+    message: 'プランや料金、利用状況が変わると、もう一度提案します。',
+  },
+  section: {
+    title: '見直しの提案',
+    switch: 'プランを変更する',
+    chooseShare: '人数を選ぶ',
+  },
+  result: {
+    title: '年間{{amount}}の節約になります',
+    cancelledCount: '解約{{count}}件',
+    switchedCount: 'プラン変更{{count}}件',
+    newTotal: '新しい月額合計',
+    futureTotal: '{{date}}には{{amount}}に下がります',
+    switchTitle: 'あと一歩',
+    switchMessage: '変わったのはSenteiの記録だけです。各サービスでもプランを変更してください。',
+    showMore: 'さらに表示',
+    applied: '{{count}}件の見直しを反映しました',
+    unchanged: '変更はありませんでした',
+    undone: '見直し前の状態に戻しました',
+  },
+};

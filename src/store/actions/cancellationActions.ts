@@ -22,6 +22,9 @@ export function createCancellationActions({ writeData, writeUndoableData }: Acti
     abandonCancellation: (subscriptionId: string): boolean =>
       writeData((data) => removePendingCancellation(data, subscriptionId)),
 
+    abandonAllCancellations: (): boolean =>
+      writeData((data) => ({ ...data, pendingCancellations: [] })),
+
     markCancelled: (subscriptionId: string, cancelDate: IsoDate): Undo | null =>
       writeUndoableData((data, context) =>
         markCancelled(data, subscriptionId, cancelDate, context),
