@@ -19,7 +19,7 @@ const MONTH_STEPS = [
 
 /** An inline month calendar, like the iOS picker. Each day's label is its ISO date. */
 export function FakeDatePicker(props: DatePickerProps) {
-  const { value, minimumDate, maximumDate, language, accentColor, onSelect } = props;
+  const { value, minimumDate, maximumDate, language, accentColor, onSelect, onDismiss } = props;
   const { appearance } = useServices();
   const colors = TEXT_COLORS[useSyncExternalStore(appearance.onChange, appearance.getColorScheme)];
   const [month, setMonth] = useState(() => dayjs(value).startOf('month'));
@@ -69,7 +69,10 @@ export function FakeDatePicker(props: DatePickerProps) {
               aria-selected={isSelected}
               disabled={isDisabled}
               style={[styles.cell, isDisabled && styles.disabled]}
-              onPress={() => onSelect(date)}
+              onPress={() => {
+                onSelect(date);
+                onDismiss();
+              }}
             >
               <View style={[styles.day, isSelected && { backgroundColor: accentColor }]}>
                 <Text

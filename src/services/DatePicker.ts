@@ -9,7 +9,9 @@ export interface DatePickerProps {
   maximumDate?: IsoDate;
   language: Language;
   accentColor: string;
+  /** The iOS calendar also reports each turn of its month and year wheels, and stays open. */
   onSelect: (date: IsoDate) => void;
+  /** Called when the picker closes itself, with or without a selection. */
   onDismiss: () => void;
 }
 

@@ -60,10 +60,7 @@ export function DateField({ label, value, onChange, error, ...dateRange }: DateF
           value={value}
           language={language}
           accentColor={colors.primaryFill}
-          onSelect={(date) => {
-            setIsPickerOpen(false);
-            onChange(date);
-          }}
+          onSelect={onChange}
           onDismiss={() => {
             setIsPickerOpen(false);
           }}

@@ -90,6 +90,14 @@ describe('on Android', () => {
     expect(open).toHaveBeenCalledTimes(1);
   });
 
+  test('reports a dismissal after a selection, because the dialog closes', () => {
+    const { onDismiss } = renderPicker();
+
+    getDialogOptions().onValueChange({}, new Date(2027, 1, 1, 12));
+
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+  });
+
   test.each(['onDismiss', 'onError'])("reports the dialog's %s as a dismissal", (callbackName) => {
     const { onDismiss } = renderPicker();
 

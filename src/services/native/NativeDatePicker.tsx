@@ -51,7 +51,10 @@ function AndroidDialog(props: DatePickerProps) {
     DateTimePickerAndroid.open({
       ...getNativeDates(),
       mode: 'date',
-      onValueChange: (_event, date) => onSelect(toIsoDate(date)),
+      onValueChange: (_event, date) => {
+        onSelect(toIsoDate(date));
+        handleDismiss();
+      },
       onDismiss: handleDismiss,
       onError: handleDismiss,
     });
