@@ -1,11 +1,19 @@
 import { ApplyFlow } from './apply/ApplyFlow';
 import { CancellationFlow } from './cancellation/CancellationFlow';
 import { MarkCancelledSheet } from './cancellation/MarkCancelledSheet';
+import { useFlowStore } from './flowStore';
+import { TrialSheet } from './trial/TrialSheet';
+import { UsageSheet } from './usage/UsageSheet';
 
 /** What spans screens. Mounted once, above the navigator. */
 export function Flows() {
+  const sheet = useFlowStore((state) => state.sheet);
   return (
     <>
+      {sheet?.kind === 'usage' && (
+        <UsageSheet key={sheet.subscriptionIds.join()} subscriptionIds={sheet.subscriptionIds} />
+      )}
+      {sheet?.kind === 'trial' && <TrialSheet subscriptionId={sheet.subscriptionId} />}
       <MarkCancelledSheet />
       <CancellationFlow />
       <ApplyFlow />

@@ -1,6 +1,7 @@
 import { addDays, compareChronologically } from '../dates/calendar';
 import type { IsoDate } from '../dates/dateSchemas';
-import type { Subscription } from './subscriptionSchema';
+import type { Subscription, SubscriptionRecord } from './subscriptionSchema';
+import { calculateMonthlyTotal, getMonthlyEquivalent } from './totals';
 
 const TRIAL_BANNER_DAY_COUNT = 7;
 
@@ -25,4 +26,13 @@ export function listEndingTrials(
 /** Returns the last date on which a cancellation is sure to precede the first charge. */
 export function getLastSafeCancelDate(trialEndDate: IsoDate): IsoDate {
   return addDays(trialEndDate, -1);
+}
+
+/** Returns the monthly total on `today` if the user chose to continue `trial` as a paid plan. */
+export function calculateTotalWithTrial(
+  records: SubscriptionRecord[],
+  trial: TrialSubscription,
+  today: IsoDate,
+): number {
+  return calculateMonthlyTotal(records, today) + getMonthlyEquivalent(trial);
 }

@@ -1,4 +1,31 @@
 import type { detail as en } from '../en/detail';
 import type { Translation } from '../Translation';
 
-export const detail: Translation<typeof en> = {};
+export const detail: Translation<typeof en> = {
+  yearlyCost: '年間{{price}}',
+  monthlyEquivalent: '月あたり{{price}}',
+  nextCharge: '次回請求',
+  firstCharge: '初回請求',
+  endsOn: '終了日',
+  cancelledOn: '{{date}}に解約しました',
+  chargeBeforeEnd: '{{date}}に{{price}}の請求が残っています',
+  usageTitle: '利用状況',
+  answerNow: '今すぐ答える',
+  noAnswers: 'まだ回答がありません。請求の3日前におたずねします。',
+  shortUsage: { weekly: '週1回以上', few: '月に数回', none: '利用なし' },
+  keepTitle: 'キープ',
+  keepMessage: '予算の組み直しでも必ず残します',
+  note: 'メモ',
+  notePlaceholder: 'アカウント、支払いカード、共有相手など',
+  noteTooLong: 'まだ保存されていません。{{maxLength}}文字以内にしてください。',
+  openCancellationPage: '解約ページを開く',
+  markCancelled: '解約を記録する',
+  changeCancelDate: '解約日を変更する',
+  resume: '再開',
+  resumed: '{{name}}を再開しました',
+  deleteTitle: '{{name}}を削除しますか？',
+  deleteMessage: 'Senteiから記録と回答を削除します。サービスの解約は行われません。',
+  deleteCancelledMessage: 'Senteiから記録と回答を削除します。履歴は残ります。',
+  keepSubscription: '削除しない',
+  deleted: '{{name}}を削除しました',
+};
