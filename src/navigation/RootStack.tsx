@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { SubscriptionDetailScreen } from '../screens/subscriptionDetail/SubscriptionDetailScreen';
 import { useAppStore } from '../store/useAppStore';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
@@ -16,6 +17,7 @@ export function RootStack() {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,7 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { TabScreen } from '../../components/layout/TabScreen';
+import { IconButton } from '../../components/primitives/IconButton';
 import { useLocalization } from '../../i18n/localization';
+import { selectRecords, selectToday } from '../../store/selectors/stateSelectors';
+import { useAppStore } from '../../store/useAppStore';
+import { EmptyHome } from './EmptyHome';
+import { SubscriptionList } from './SubscriptionList';
 
 export function HomeScreen() {
-  const { t } = useLocalization();
-  return <TabScreen title={t('app.tabs.Home')}>{null}</TabScreen>;
+  const { t, formatDate } = useLocalization();
+  const navigation = useNavigation();
+  const title = formatDate(useAppStore(selectToday), 'month');
+  const isEmpty = useAppStore((state) => selectRecords(state).length === 0);
+
+  return (
+    <TabScreen
+      title={title}
+      actions={
+        !isEmpty && (
+          <IconButton
+            icon="calendar-month-outline"
+            label={t('home.calendar')}
+            onPress={() => navigation.navigate('Calendar')}
+          />
+        )
+      }
+    >
+      {isEmpty ? <EmptyHome /> : <SubscriptionList />}
+    </TabScreen>
+  );
 }

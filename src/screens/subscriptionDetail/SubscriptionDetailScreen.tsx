@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Card } from '../../components/primitives/Card';
+import { IconBadge } from '../../components/primitives/IconBadge';
+import { IconButton } from '../../components/primitives/IconButton';
+import { SwitchRow } from '../../components/primitives/SwitchRow';
+import { isTrial } from '../../domain/subscriptions/trials';
+import { TrialNotice } from '../../flows/trial/TrialNotice';
+import { useLocalization } from '../../i18n/localization';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectSubscription } from '../../store/selectors/subscriptionSelectors';
+import { useAppActions, useAppStore } from '../../store/useAppStore';
+import { CancellationActions } from './CancellationActions';
+import { DeleteButton } from './DeleteButton';
+import { NoteSection } from './NoteSection';
+import { SummaryCard } from './SummaryCard';
+import { UsageSection } from './UsageSection';
+
+export function SubscriptionDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SubscriptionDetail'>) {
+  const { subscriptionId } = route.params;
+  const { t } = useLocalization();
+  const { setKeep } = useAppActions();
+  const storedSubscription = useAppStore((state) => selectSubscription(state, subscriptionId));
+  const isDeleted = storedSubscription === null;
+
+  // A deleted subscription stays on the screen while the screen slides away.
+  const [subscription, setSubscription] = useState(storedSubscription);
+  if (!isDeleted && storedSubscription !== subscription) {
+    setSubscription(storedSubscription);
+  }
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  if (subscription === null) {
+    return null;
+  }
+  const editButton = (
+    <IconButton
+      icon="pencil-outline"
+      label={t('common.edit')}
+      onPress={() => navigation.navigate('EditSubscription', { subscriptionId })}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader actions={editButton} />}>
+      <ScrollContent>
+        <SummaryCard subscription={subscription} />
+        {isTrial(subscription) && <TrialNotice trial={subscription} />}
+        <UsageSection subscription={subscription} />
+        {subscription.cancelDate === null && (
+          <Card isPadded={false}>
+            <SwitchRow
+              leading={<IconBadge name="pin-outline" />}
+              title={t('detail.keepTitle')}
+              subtitle={t('detail.keepMessage')}
+              isOn={subscription.keep}
+              onChange={(keep) => setKeep(subscriptionId, keep)}
+            />
+          </Card>
+        )}
+        <CancellationActions subscription={subscription} />
+        <NoteSection subscription={subscription} />
+        <DeleteButton subscription={subscription} />
+      </ScrollContent>
+    </Screen>
+  );
+}
