@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { AddPlanScreen } from '../screens/addPlan/AddPlanScreen';
+import { AddServiceScreen } from '../screens/addService/AddServiceScreen';
+import { EditSubscriptionScreen } from '../screens/editSubscription/EditSubscriptionScreen';
+import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SubscriptionDetailScreen } from '../screens/subscriptionDetail/SubscriptionDetailScreen';
 import { useAppStore } from '../store/useAppStore';
@@ -16,6 +20,10 @@ export function RootStack() {
       {isOnboardingComplete ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="AddService" component={AddServiceScreen} />
+          <Stack.Screen name="AddPlan" component={AddPlanScreen} />
+          <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
+          <Stack.Screen name="EditSubscription" component={EditSubscriptionScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
         </>

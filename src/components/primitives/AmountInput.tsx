@@ -7,7 +7,10 @@ import { spacing } from '../../theme/tokens';
 import { Text } from './Text';
 import { useAmountStyle } from './useAmountStyle';
 
-interface AmountInputProps extends Pick<TextInputProps, 'autoFocus' | 'onBlur' | 'placeholder'> {
+interface AmountInputProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onBlur' | 'onFocus' | 'placeholder'
+> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;

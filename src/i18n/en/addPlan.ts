@@ -1,1 +1,11 @@
-export const addPlan = {} as const;
+export const addPlan = {
+  plan: 'Plan',
+  seats: 'Up to {{seatCount}} people',
+  monthlyEquivalent: 'Works out at {{price}} a month',
+  priceSource: 'Price as of {{month}}. {{note}}',
+  useOwnPrice: 'I pay a different price',
+  useListedPrice: 'Use the listed price',
+  ownPrice: 'Your price',
+  duplicateTitle: 'You already have {{name}}',
+  duplicateMessage: 'Paying for it twice? Saving adds another.',
+} as const;

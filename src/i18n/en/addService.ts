@@ -1,1 +1,10 @@
-export const addService = {} as const;
+export const addService = {
+  search: 'Search services',
+  clearSearch: 'Clear search',
+  allCategories: 'All',
+  sections: { popular: 'Popular', all: 'All services', results: 'Results' },
+  notListed: 'Not listed',
+  noResultsTitle: 'No match',
+  noResultsMessage: '“{{query}}” isn’t in our list, but you can still track it.',
+  addManually: 'Add it by hand',
+} as const;

@@ -1,4 +1,13 @@
 import type { addService as en } from '../en/addService';
 import type { Translation } from '../Translation';
 
-export const addService: Translation<typeof en> = {};
+export const addService: Translation<typeof en> = {
+  search: 'サービス名で検索',
+  clearSearch: '検索をクリア',
+  allCategories: 'すべて',
+  sections: { popular: '人気', all: 'すべてのサービス', results: '検索結果' },
+  notListed: '一覧にないサービス',
+  noResultsTitle: '見つかりませんでした',
+  noResultsMessage: '「{{query}}」は一覧にありませんが、手入力で登録できます。',
+  addManually: '手入力で追加',
+};
