@@ -1,6 +1,6 @@
-import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import { z } from 'zod';
 import { accentColorSchema } from '../../src/domain/settings/settingsSchema';
+import { parseXml } from '../parseXml';
 
 const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 
@@ -16,8 +16,7 @@ export type Gradient = [string, string];
 
 /** Reads the paths, and one `linearGradient` for each accent colour, from a square SVG. */
 export function parseAppMark(svgText: string): AppMark {
-  const parser = new DOMParser({ onError: onWarningStopParsing });
-  const svg = parser.parseFromString(svgText, 'image/svg+xml');
+  const svg = parseXml(svgText);
   const gradientEntries = [...svg.getElementsByTagName('linearGradient')].map((gradient) => {
     const stops = [...gradient.getElementsByTagName('stop')];
     const colors = stops.map((stop) => stop.getAttribute('stop-color'));
