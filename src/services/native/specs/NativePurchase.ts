@@ -11,6 +11,7 @@ export interface Spec extends TurboModule {
   checkEntitlement: () => Promise<boolean>;
   /** Refreshes the on-device record, which may ask the user to sign in, and then reads it. */
   restoreEntitlement: () => Promise<boolean>;
+  /** May repeat the current value. Android emits only true, because Play announces no refund. */
   readonly onEntitlementChange: CodegenTypes.EventEmitter<boolean>;
 }
 
