@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '../../theme/tokens';
+import { BottomFade } from './BottomFade';
 import { BottomInsetContext } from './contentColumn';
 import { Dock } from './Dock';
 import { HeaderBar } from './HeaderBar';
@@ -19,11 +22,17 @@ interface TabScreenProps {
 /** A screen behind the floating tab bar. */
 export function TabScreen({ title, actions, dock, children }: TabScreenProps) {
   const tabBarInset = getTabBarInset(useSafeAreaInsets().bottom);
+  const bottomInset = dock ? 0 : tabBarInset;
   return (
     <ScreenFrame>
       <HeaderBar title={title} actions={actions} />
-      <BottomInsetContext value={dock ? 0 : tabBarInset}>{children}</BottomInsetContext>
+      <View style={styles.content}>
+        <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
+        <BottomFade height={bottomInset + spacing.xl} />
+      </View>
       {dock && <Dock tabBarInset={tabBarInset}>{dock}</Dock>}
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
