@@ -47,7 +47,7 @@ export default defineConfig({
   webServer: [
     { command: `vite --port ${devServerPort} --strictPort`, port: devServerPort },
     {
-      command: `vite build && vite preview --port ${buildPort} --strictPort`,
+      command: `vite build --logLevel error && vite preview --port ${buildPort} --strictPort`,
       port: buildPort,
       timeout: 300_000,
     },

@@ -34,7 +34,7 @@ export function buildExtremeScenario(options: ScenarioOptions): StoredData {
     { id: 'unbroken', product: buildProduct('W', 'year'), daysUntilCharge: 40, ageMonthCount: 12 },
     {
       id: 'cancelling',
-      product: buildProduct('プレミアム Premium 定期便 Delivery'),
+      product: buildProduct('プレミアム Premium 定期お届け便 Delivery'),
       daysUntilCharge: 12,
       ageMonthCount: 5,
       overrides: { cancelDate: addDays(today, 11), isCancellationConfirmed: true },
