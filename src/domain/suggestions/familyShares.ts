@@ -16,6 +16,19 @@ export function getSharePrice(plan: CatalogPlan, shareCount: number): Price {
   return { priceYen: Math.round(plan.priceYen / shareCount), cycle: plan.cycle };
 }
 
+export function getFamilyShareOption(
+  plan: CatalogPlan,
+  currentPrice: Price,
+  shareCount: number,
+): FamilyShareOption {
+  const monthlyYen = getMonthlyEquivalent(getSharePrice(plan, shareCount));
+  return {
+    shareCount,
+    monthlyYen,
+    savingYenMonthly: getMonthlyEquivalent(currentPrice) - monthlyYen,
+  };
+}
+
 /** Lists the ways to split `plan` that cost less than `currentPrice`, fewest people first. */
 export function listFamilyShareOptions(
   plan: CatalogPlan,
@@ -23,10 +36,9 @@ export function listFamilyShareOptions(
 ): FamilyShareOption[] {
   const options: FamilyShareOption[] = [];
   for (let shareCount = MIN_SHARE_COUNT; shareCount <= plan.seats; shareCount += 1) {
-    const monthlyYen = getMonthlyEquivalent(getSharePrice(plan, shareCount));
-    const savingYenMonthly = getMonthlyEquivalent(currentPrice) - monthlyYen;
-    if (savingYenMonthly > 0) {
-      options.push({ shareCount, monthlyYen, savingYenMonthly });
+    const option = getFamilyShareOption(plan, currentPrice, shareCount);
+    if (option.savingYenMonthly > 0) {
+      options.push(option);
     }
   }
   return options;

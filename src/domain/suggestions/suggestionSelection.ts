@@ -31,6 +31,31 @@ export function toggleSuggestion(
   return nextSelection;
 }
 
+/** Returns the `shareCount` that `suggestion` was ticked with, or null. */
+export function getShareCount(
+  selection: SuggestionSelection,
+  suggestion: ResolvedSuggestion,
+): number | null {
+  const entry = selection.get(suggestion.subscriptionId);
+  return entry?.key === suggestion.key ? entry.shareCount : null;
+}
+
+/** Returns null for a plan suggestion whose `targetPlan` is not in the catalog. */
+export function toReviewChange(
+  { type, subscriptionId, targetPlan }: ResolvedSuggestion,
+  shareCount: number | null,
+): ReviewChange | null {
+  if (type === 'cancel' || type === 'overlap') {
+    return { type, subscriptionId };
+  }
+  if (targetPlan === null) {
+    return null;
+  }
+  return type === 'cheaperPlan'
+    ? { type, subscriptionId, targetPlan }
+    : { type, subscriptionId, targetPlan, shareCount: shareCount ?? targetPlan.seats };
+}
+
 /**
  * Lists the changes for the ticked ones among the current `suggestions`. A tick whose suggestion
  * is gone has no effect. So both sides of an overlap are never cancelled together: once the side
@@ -42,17 +67,7 @@ export function listSelectedChanges(
 ): ReviewChange[] {
   return suggestions
     .filter((suggestion) => isSuggestionSelected(selection, suggestion))
-    .flatMap(({ type, subscriptionId, targetPlan }): ReviewChange[] => {
-      if (type === 'cancel' || type === 'overlap') {
-        return [{ type, subscriptionId }];
-      }
-      if (targetPlan === null) {
-        return [];
-      }
-      if (type === 'cheaperPlan') {
-        return [{ type, subscriptionId, targetPlan }];
-      }
-      const shareCount = selection.get(subscriptionId)?.shareCount ?? targetPlan.seats;
-      return [{ type, subscriptionId, targetPlan, shareCount }];
-    });
+    .flatMap(
+      (suggestion) => toReviewChange(suggestion, getShareCount(selection, suggestion)) ?? [],
+    );
 }

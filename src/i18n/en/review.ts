@@ -1,5 +1,6 @@
 export const review = {
   budget: 'Budget',
+  currentTotal: 'Monthly total',
   projectedTotal: 'Projected total',
   previousTotal: 'Down from {{amount}}',
   yearlySaving: 'Saves {{amount}} a year',
@@ -66,8 +67,12 @@ export const review = {
   section: {
     title_one: 'Suggestion',
     title_other: 'Suggestions',
-    switch: 'Switch plan',
-    chooseShare: 'Choose how many share it',
+    apply: {
+      cancel: 'Open cancellation page',
+      overlap: 'Open cancellation page',
+      cheaperPlan: 'Switch plan',
+      family: 'Choose how many share it',
+    },
   },
   result: {
     title: 'You’ll save {{amount}} a year',

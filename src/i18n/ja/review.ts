@@ -3,6 +3,7 @@ import type { Translation } from '../Translation';
 
 export const review: Translation<typeof en> = {
   budget: '予算',
+  currentTotal: '月額合計',
   projectedTotal: '見直し後の月額',
   previousTotal: '見直し前は{{amount}}',
   yearlySaving: '年間{{amount}}の節約',
@@ -65,8 +66,12 @@ export const review: Translation<typeof en> = {
   },
   section: {
     title: '見直しの提案',
-    switch: 'プランを変更する',
-    chooseShare: '人数を選ぶ',
+    apply: {
+      cancel: '解約ページを開く',
+      overlap: '解約ページを開く',
+      cheaperPlan: 'プランを変更する',
+      family: '人数を選ぶ',
+    },
   },
   result: {
     title: '年間{{amount}}の節約になります',

@@ -1,7 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { TabScreen } from '../../components/layout/TabScreen';
+import { Chip } from '../../components/primitives/Chip';
 import { useLocalization } from '../../i18n/localization';
+import { ApplyBar } from './ApplyBar';
+import { ReviewList } from './ReviewList';
+import { ReviewSummary } from './ReviewSummary';
+import { useReviewSelection } from './useReviewSelection';
 
 export function ReviewScreen() {
+  const navigation = useNavigation();
   const { t } = useLocalization();
-  return <TabScreen title={t('app.tabs.Review')}>{null}</TabScreen>;
+  const { selection, changeCount, projection, toggleSelection, applySelection } =
+    useReviewSelection();
+
+  return (
+    <TabScreen
+      title={t('app.tabs.Review')}
+      actions={
+        <Chip
+          label={t('review.budget')}
+          icon="scale-balance"
+          onPress={() => navigation.navigate('Budget')}
+        />
+      }
+      dock={
+        changeCount > 0 && (
+          <ApplyBar changeCount={changeCount} projection={projection} onApply={applySelection} />
+        )
+      }
+    >
+      <ReviewList
+        header={<ReviewSummary projection={projection} />}
+        selection={selection}
+        onToggle={toggleSelection}
+      />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/primitives/Button';
+import { EmptyState } from '../../components/primitives/EmptyState';
+import { Tag } from '../../components/primitives/Tag';
+import { TotalChangeCard } from '../../components/suggestions/TotalChangeCard';
+import type { Projection } from '../../domain/suggestions/reviewChanges';
+import { formatYen } from '../../i18n/formatters';
+import { useLocalization } from '../../i18n/localization';
+import {
+  selectListedSubscriptions,
+  selectMonthlyTotal,
+} from '../../store/selectors/subscriptionSelectors';
+import {
+  selectHiddenSuggestions,
+  selectMaximumSaving,
+  selectSuggestionCount,
+} from '../../store/selectors/suggestionSelectors';
+import { selectCheckInQueue } from '../../store/selectors/usageSelectors';
+import { useAppActions, useAppStore } from '../../store/useAppStore';
+import { spacing } from '../../theme/tokens';
+import { CheckInCard } from './CheckInCard';
+
+/** Everything above the suggestions: the total, the check-in and the empty states. */
+export function ReviewSummary({ projection }: { projection: Projection }) {
+  const { t } = useLocalization();
+  const hasSubscriptions = useAppStore((state) => selectListedSubscriptions(state).length > 0);
+  const hasSuggestions = useAppStore((state) => selectSuggestionCount(state) > 0);
+  const checkInQueue = useAppStore(selectCheckInQueue);
+  const monthlyTotalYen = useAppStore(selectMonthlyTotal);
+  const isCheckInDue = checkInQueue.length > 0;
+
+  if (!hasSubscriptions) {
+    return <NoSubscriptionsState />;
+  }
+  return (
+    <View style={styles.summary}>
+      <TotalChangeCard
+        label={t(hasSuggestions ? 'review.projectedTotal' : 'review.currentTotal')}
+        totalYen={projection.monthlyTotalYen}
+        previousTotalYen={monthlyTotalYen}
+      >
+        {hasSuggestions && <SavingTag savingYenYearly={projection.savingYenYearly} />}
+      </TotalChangeCard>
+      {isCheckInDue && <CheckInCard subscriptions={checkInQueue} isCompact={hasSuggestions} />}
+      {!hasSuggestions && !isCheckInDue && <NoSuggestionsState />}
+    </View>
+  );
+}
+
+function SavingTag({ savingYenYearly }: { savingYenYearly: number }) {
+  const { t } = useLocalization();
+  const maximumSavingYen = useAppStore(selectMaximumSaving);
+  if (savingYenYearly > 0) {
+    const label = t('review.yearlySaving', { amount: formatYen(savingYenYearly) });
+    return <Tag tone="success" label={label} />;
+  }
+  const amount = formatYen(maximumSavingYen);
+  return (
+    <Tag
+      label={maximumSavingYen > 0 ? t('review.maximumSaving', { amount }) : t('review.tickHint')}
+    />
+  );
+}
+
+function NoSubscriptionsState() {
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  return (
+    <View style={styles.noSubscriptions}>
+      <EmptyState
+        icon="lightbulb-on-outline"
+        title={t('review.empty.title')}
+        message={t('review.empty.message')}
+      >
+        <Button
+          label={t('review.empty.add')}
+          icon="plus"
+          onPress={() => navigation.navigate('AddService')}
+        />
+      </EmptyState>
+    </View>
+  );
+}
+
+function NoSuggestionsState() {
+  const { t } = useLocalization();
+  const { showSuggestions } = useAppActions();
+  const hiddenSuggestions = useAppStore(selectHiddenSuggestions);
+  if (hiddenSuggestions.length === 0) {
+    return (
+      <EmptyState
+        icon="check-decagram-outline"
+        tone="success"
+        title={t('review.noSuggestions.title')}
+        message={t('review.noSuggestions.message')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="eye-off-outline"
+      title={t('review.allHidden.title')}
+      message={t('review.allHidden.message')}
+    >
+      <Button
+        label={t('review.showAllAgain')}
+        variant="secondary"
+        onPress={() => showSuggestions(hiddenSuggestions)}
+      />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, marginBottom: spacing.sm },
+  noSubscriptions: { marginTop: 2 * spacing.xxxl },
+});
