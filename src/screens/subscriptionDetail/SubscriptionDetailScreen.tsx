@@ -16,6 +16,7 @@ import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { CancellationActions } from './CancellationActions';
 import { DeleteButton } from './DeleteButton';
 import { NoteSection } from './NoteSection';
+import { SuggestionSection } from './SuggestionSection';
 import { SummaryCard } from './SummaryCard';
 import { UsageSection } from './UsageSection';
 
@@ -58,6 +59,7 @@ export function SubscriptionDetailScreen({
         <SummaryCard subscription={subscription} />
         {isTrial(subscription) && <TrialNotice trial={subscription} />}
         <UsageSection subscription={subscription} />
+        <SuggestionSection subscriptionId={subscriptionId} />
         {subscription.cancelDate === null && (
           <Card isPadded={false}>
             <SwitchRow
