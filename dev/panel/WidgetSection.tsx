@@ -1,4 +1,3 @@
-import type { CSSProperties } from 'react';
 import { useStore } from 'zustand';
 
 import type { WidgetContent } from '../../src/domain/widget/widgetTimeline';
@@ -58,7 +57,7 @@ export function WidgetSection({ fakes }: SectionProps) {
         App icon <output>{iconName}</output>
       </label>
       {content ? (
-        <div className="widgets" style={style as CSSProperties}>
+        <div className="widgets" style={style}>
           <Widget content={content} size="small" />
           <Widget content={content} size="medium" />
         </div>

@@ -26,10 +26,9 @@ export function buildGeneratedScenario(options: GeneratedScenarioOptions): Store
     }),
   });
   const drafts = fc
-    .sample(draftArbitrary, {
+    .sample(fc.noBias(draftArbitrary), {
       numRuns: options.subscriptionCount,
       seed: RANDOM_SEED,
-      unbiased: true,
     })
     .map((draft, index) => ({ ...draft, id: `subscription-${index + 1}` }));
   return buildScenarioData(drafts, options);
