@@ -1,7 +1,7 @@
 export const about = {
   title: 'About Sentei',
   appVersion: 'Sentei {{version}}',
-  catalogVersion: 'Catalogue version {{version}} · {{date}}',
+  catalogVersion: 'Catalogue version {{version}}\nUpdated {{date}}',
   sections: { privacy: 'Your privacy', services: 'Services and prices' },
   statements: {
     storage: {

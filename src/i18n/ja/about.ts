@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const about: Translation<typeof en> = {
   title: 'Senteiについて',
   appVersion: 'Sentei {{version}}',
-  catalogVersion: 'カタログ 第{{version}}版・{{date}}',
+  catalogVersion: 'カタログ 第{{version}}版\n{{date}}更新',
   sections: { privacy: 'プライバシー', services: 'サービスと料金' },
   statements: {
     storage: {

@@ -2,7 +2,7 @@ import type { lock as en } from '../en/lock';
 import type { Translation } from '../Translation';
 
 export const lock: Translation<typeof en> = {
-  title: 'Senteiはロック中です',
+  title: 'Senteiはロック中',
   message: 'サブスクを見るには、ロックを解除してください。',
   unlock: 'ロックを解除',
   unlockFailed: '認証できませんでした。もう一度試すか、パスコードで解除してください。',

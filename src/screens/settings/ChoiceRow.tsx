@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
 import type { ChoiceProps } from '../../components/primitives/ChoiceProps';
 import type { IconName } from '../../components/primitives/Icon';
-import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListRow } from '../../components/primitives/ListRow';
+import { SettingIcon } from './SettingIcon';
 
 interface ChoiceRowProps<Value extends string> extends ChoiceProps<Value> {
   icon: IconName;
@@ -17,7 +17,7 @@ export function ChoiceRow<Value extends string>({ icon, ...choiceProps }: Choice
   return (
     <>
       <ListRow
-        leading={<IconBadge name={icon} />}
+        leading={<SettingIcon name={icon} />}
         title={choiceProps.label}
         titleVariant="rowLabel"
         value={choiceProps.getOptionLabel(choiceProps.value)}

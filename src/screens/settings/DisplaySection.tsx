@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Section } from '../../components/layout/Section';
-import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListGroup } from '../../components/primitives/ListGroup';
 import { ListRow } from '../../components/primitives/ListRow';
 import { settingsSchema } from '../../domain/settings/settingsSchema';
@@ -10,6 +9,7 @@ import { selectSettings } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { ChoiceRow } from './ChoiceRow';
 import { PlusFeatureRow } from './PlusFeatureRow';
+import { SettingIcon } from './SettingIcon';
 
 export function DisplaySection() {
   const { t } = useLocalization();
@@ -17,7 +17,7 @@ export function DisplaySection() {
   const settings = useAppStore(selectSettings);
   const { updateSettings } = useAppActions();
   const appearanceRowProps = {
-    leading: <IconBadge name="palette-outline" />,
+    leading: <SettingIcon name="palette-outline" />,
     title: t('settings.appearance'),
     onPress: () => navigation.navigate('Appearance'),
   };

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Section } from '../../components/layout/Section';
 import type { IconName } from '../../components/primitives/Icon';
-import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListGroup } from '../../components/primitives/ListGroup';
 import { NoticeCard } from '../../components/primitives/NoticeCard';
 import { SwitchRow } from '../../components/primitives/SwitchRow';
@@ -13,6 +12,7 @@ import type { PlusFeature } from '../../services/AdService';
 import { selectSettings } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { PlusFeatureRow } from './PlusFeatureRow';
+import { SettingIcon } from './SettingIcon';
 
 interface NotificationToggle {
   setting: keyof Settings['notify'];
@@ -36,7 +36,7 @@ export function NotificationSection() {
       {isPermissionMissing && (
         <NoticeCard
           isUrgent
-          leading={<IconBadge name="bell-off-outline" tone="warning" />}
+          leading={<SettingIcon name="bell-off-outline" tone="warning" />}
           title={t('settings.permissionTitle')}
           message={t('settings.permissionMessage')}
           actionLabel={t('settings.permissionAction')}
@@ -58,7 +58,7 @@ function NotificationRow({ setting, icon, plusFeature }: NotificationToggle) {
   const { notify, plus: isPlus } = useAppStore(selectSettings);
   const { updateSettings } = useAppActions();
   const rowProps = {
-    leading: <IconBadge name={icon} />,
+    leading: <SettingIcon name={icon} />,
     title: t(`settings.notify.${setting}`),
     subtitle: t(`settings.notifyHint.${setting}`),
   };

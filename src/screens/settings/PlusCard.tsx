@@ -7,17 +7,19 @@ import { Icon } from '../../components/primitives/Icon';
 import { ListRow } from '../../components/primitives/ListRow';
 import { useLocalization } from '../../i18n/localization';
 import { useAppStore } from '../../store/useAppStore';
+import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 
 export function PlusCard() {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const { isStacked } = useTheme();
   const isPlus = useAppStore((state) => state.data.settings.plus);
 
   return (
     <Card variant="hero" isPadded={false} style={styles.card}>
       <ListRow
-        leading={<AppMark size={44} />}
+        leading={!isStacked && <AppMark size={44} />}
         title={t('settings.plusTitle')}
         subtitle={t(isPlus ? 'settings.plusOwned' : 'settings.plusOffer')}
         accessory={isPlus && <Icon name="check-decagram" size={24} color="primary" />}

@@ -1,5 +1,4 @@
 import { Section } from '../../components/layout/Section';
-import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListGroup } from '../../components/primitives/ListGroup';
 import { SwitchRow } from '../../components/primitives/SwitchRow';
 import { useLockState } from '../../flows/lock/lockContext';
@@ -8,6 +7,7 @@ import { useSetLockEnabled } from '../../flows/lock/useSetLockEnabled';
 import { useLocalization } from '../../i18n/localization';
 import { selectIsLockEnabled } from '../../store/selectors/stateSelectors';
 import { useAppStore } from '../../store/useAppStore';
+import { SettingIcon } from './SettingIcon';
 
 export function PrivacySection() {
   const { t } = useLocalization();
@@ -20,7 +20,7 @@ export function PrivacySection() {
     <Section title={t('settings.privacy')}>
       <ListGroup>
         <SwitchRow
-          leading={<IconBadge name={METHOD_ICONS[method ?? 'none']} />}
+          leading={<SettingIcon name={METHOD_ICONS[method ?? 'none']} />}
           title={t(`settings.lock.${method ?? 'none'}`)}
           subtitle={t(isPasscodeMissing ? 'lock.passcodeRequired' : 'settings.lockHint')}
           isDisabled={isPasscodeMissing}

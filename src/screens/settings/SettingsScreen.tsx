@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListGroup } from '../../components/primitives/ListGroup';
 import { ListRow } from '../../components/primitives/ListRow';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
@@ -15,6 +14,7 @@ import { DisplaySection } from './DisplaySection';
 import { NotificationSection } from './NotificationSection';
 import { PlusCard } from './PlusCard';
 import { PrivacySection } from './PrivacySection';
+import { SettingIcon } from './SettingIcon';
 
 export function SettingsScreen() {
   const { t } = useLocalization();
@@ -39,7 +39,7 @@ export function SettingsScreen() {
         <Section title={t('settings.app')}>
           <ListGroup>
             <ListRow
-              leading={<IconBadge name="information-outline" />}
+              leading={<SettingIcon name="information-outline" />}
               title={t('settings.about')}
               titleVariant="rowLabel"
               subtitle={t('settings.aboutHint')}
