@@ -2,7 +2,7 @@ import type { CatalogService } from '../domain/catalog/catalogSchema';
 import type { Category } from '../domain/subscriptions/subscriptionSchema';
 import { getContrastRatio } from './colorMath';
 
-const MIN_GLYPH_CONTRAST = 2.6;
+const MIN_GLYPH_CONTRAST = 2;
 
 export const CATEGORY_COLORS: Record<Category, string> = {
   video: '#E11D48',

@@ -11,6 +11,7 @@ interface TypeSpecification {
 
 const TYPE_SCALE = {
   amount: { size: 44, lineHeight: 52, weight: '800', letterSpacing: -1.2, maxScale: 1.2 },
+  smallAmount: { size: 34, lineHeight: 42, weight: '800', letterSpacing: -1, maxScale: 1.4 },
   screenTitle: { size: 28, lineHeight: 36, weight: '800', letterSpacing: -0.5, maxScale: 1.3 },
   title: { size: 21, lineHeight: 28, weight: '700', letterSpacing: -0.2, maxScale: 1.4 },
   section: { size: 18, lineHeight: 24, weight: '700', maxScale: 1.7 },

@@ -5,7 +5,7 @@ import type { TextColor } from '../../theme/palettes';
 import { useTheme } from '../../theme/theme';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens';
 import { Text } from './Text';
-import { useAmountStyle } from './useAmountStyle';
+import { type AmountVariant, useAmountStyle } from './useAmountStyle';
 
 const FRAME_COUNT = Math.round(ANIMATION_DURATION_MS / (1000 / 60));
 
@@ -43,15 +43,16 @@ interface AmountProps {
   label: string;
   amountYen: number;
   color?: TextColor;
+  variant?: AmountVariant;
 }
 
 /** The large amount of a hero card. It counts to a new value and shrinks to stay on one line. */
-export function Amount({ label, amountYen, color }: AmountProps) {
+export function Amount({ label, amountYen, color, variant = 'amount' }: AmountProps) {
   const countedYen = useCountedValue(amountYen);
   const amountText = formatYen(amountYen);
-  const style = useAmountStyle(amountText);
+  const style = useAmountStyle(amountText, variant);
   return (
-    <Text aria-label={`${label}, ${amountText}`} variant="amount" color={color} style={style}>
+    <Text aria-label={`${label}, ${amountText}`} variant={variant} color={color} style={style}>
       {formatYen(countedYen)}
     </Text>
   );

@@ -6,10 +6,15 @@ import { spacing } from '../../theme/tokens';
 /** An upper bound of the mean character width of a heavy tabular amount, in ems. */
 const CHARACTER_WIDTH_EM = 0.62;
 
-/** The `amount` text size, reduced until `text` fits on one line of a hero card. */
-export function useAmountStyle(text: string): TextStyle & { fontSize: number } {
+export type AmountVariant = 'amount' | 'smallAmount';
+
+/** The text size of `variant`, reduced until `text` fits on one line of a hero card. */
+export function useAmountStyle(
+  text: string,
+  variant: AmountVariant = 'amount',
+): TextStyle & { fontSize: number } {
   const { typography, contentWidth } = useTheme();
   const availableWidth = contentWidth - 2 * spacing.xl;
   const fittingSize = availableWidth / (text.length * CHARACTER_WIDTH_EM);
-  return { fontSize: Math.min(typography.amount.fontSize, fittingSize) };
+  return { fontSize: Math.min(typography[variant].fontSize, fittingSize) };
 }

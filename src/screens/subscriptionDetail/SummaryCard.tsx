@@ -56,7 +56,7 @@ export function SummaryCard({ subscription }: { subscription: Subscription }) {
         <Tag label={t(`common.state.${state}`)} tone={STATE_TONES[state]} />
       </View>
       <View style={styles.price}>
-        <Amount label={t(`common.cycle.${cycle}`)} amountYen={priceYen} />
+        <Amount label={t(`common.cycle.${cycle}`)} amountYen={priceYen} variant="smallAmount" />
         <Text variant="detail" color="muted">
           {`${t(`common.perCycle.${cycle}`)} · ${otherCyclePrice}`}
         </Text>
