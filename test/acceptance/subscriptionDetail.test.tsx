@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildUsageAnswer } from '../builders';
+import { buildRecordForPlan } from '../fixtureCatalog';
+import { advanceTimers, renderApp } from '../renderApp';
+
+const streamly = buildRecordForPlan('streamly-standard');
+
+async function openDetail(data = {}) {
+  const app = await renderApp({ data: { subscriptions: [streamly], ...data } });
+  await app.user.press(screen.getByRole('button', { name: /^Streamly, / }));
+  await advanceTimers();
+  return app;
+}
+
+test('the summary shows plan, route, price and next charge', async () => {
+  await openDetail();
+
+  expect(screen.getByText('Standard · Website')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Monthly, ¥1,200')).toBeOnTheScreen();
+  expect(screen.getByText('Next charge Jan 20')).toBeOnTheScreen();
+});
+
+test('only the three latest answers are shown, oldest first', async () => {
+  const usageAnswers = [
+    ['2026-09', 'none'],
+    ['2026-10', 'weekly'],
+    ['2026-11', 'weekly'],
+    ['2026-12', 'few'],
+  ].map(([month, answer]) =>
+    buildUsageAnswer({
+      subscriptionId: streamly.id,
+      answer,
+      askedFor: `${month}-20`,
+      answeredAt: `${month}-17T03:00:00.000Z`,
+    }),
+  );
+  await openDetail({ usageAnswers });
+
+  const answers = screen.getAllByText(/^(Weekly|A few times|Never)$/);
+
+  expect(answers.map((answer) => answer.props.children)).toEqual([
+    'Weekly',
+    'Weekly',
+    'A few times',
+  ]);
+});
+
+test('the Keep switch is stored', async () => {
+  const { user, readStoredData } = await openDetail();
+
+  await user.press(screen.getByRole('switch', { name: /^Keep/ }));
+
+  expect(readStoredData().subscriptions[0].keep).toBe(true);
+});
+
+test('a note is stored as it is typed', async () => {
+  const { user, readStoredData } = await openDetail();
+
+  await user.type(screen.getByLabelText('Note'), '家族カード', { skipBlur: true });
+
+  expect(readStoredData().subscriptions[0].note).toBe('家族カード');
+});
+
+test('a note over the limit shows an error and stays in the field', async () => {
+  await openDetail();
+  const longNote = 'a'.repeat(501);
+
+  fireEvent.changeText(screen.getByLabelText('Note'), longNote);
+
+  expect(screen.getByText('Not saved yet: shorten it to 500 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue(longNote);
+});
+
+test('deleting returns to Home', async () => {
+  const { user } = await openDetail();
+
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await advanceTimers();
+
+  expect(screen.getByText('Add your first subscription')).toBeOnTheScreen();
+});
