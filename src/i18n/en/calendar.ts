@@ -1,1 +1,21 @@
-export const calendar = {} as const;
+export const calendar = {
+  title: 'Calendar',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  stillToPay: 'Still to pay',
+  chargedSoFar: 'Charged so far',
+  monthTotal: 'Month total',
+  toPay: 'To pay',
+  chargeCount_one: '{{count}} charge',
+  chargeCount_other: '{{count}} charges',
+  noCharges: 'no charges',
+  upcoming: 'Coming up',
+  past: 'Already charged',
+  showMonth: 'Show whole month',
+  firstCharge: 'first charge',
+  afterTrial: 'After free trial',
+  cycle: { month: 'monthly', year: 'yearly' },
+  emptyDay: 'Nothing is charged on this day.',
+  emptyMonthTitle: 'No charges in {{month}}',
+  emptyMonthMessage: 'Try another month, or add a subscription to see its charge days here.',
+} as const;

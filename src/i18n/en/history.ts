@@ -1,1 +1,42 @@
-export const history = {} as const;
+export const history = {
+  emptyTitle: 'No history yet',
+  emptyMessage: 'Add a subscription, and your monthly totals and savings will build up here.',
+  saved: 'Saved by your reviews',
+  savedPerYear: 'That’s {{amount}} a year',
+  nothingSaved: 'Cancel or switch a plan and the saving shows here.',
+  chart: {
+    title: 'Monthly total',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    increase: '{{amount}} more than {{month}}',
+    decrease: '{{amount}} less than {{month}}',
+    noChange: 'Same as {{month}}',
+    firstMonth: 'First month',
+    oneMonth: 'A bar is added every month. Come back next month to compare.',
+  },
+  categories: {
+    title: 'By category',
+    showAll: 'Show all {{categoryCount}}',
+    showFewer: 'Show fewer',
+  },
+  events: {
+    title: 'Reviews',
+    monthTitle: 'Reviews · {{month}}',
+    type: {
+      cancel: 'Cancelled',
+      overlap: 'Overlap cancelled',
+      cheaperPlan: 'Cheaper plan',
+      family: 'Family plan',
+      trialContinue: 'Continued after trial',
+    },
+    resumed: 'Resumed {{date}}',
+    deleted: 'Deleted',
+    notCounted: 'not counted',
+    saving: 'saves {{amount}} a month',
+    cost: 'costs {{amount}} a month',
+    endedSaving: 'no longer counted as a saving',
+    emptyTitle: 'No reviews yet',
+    emptyMessage: 'Each cancellation and plan switch is listed here with what it saves.',
+    openReview: 'Find savings',
+  },
+} as const;

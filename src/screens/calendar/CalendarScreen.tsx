@@ -1,0 +1,13 @@
+import { Screen } from '../../components/layout/Screen';
+import { CalendarHeader } from './CalendarHeader';
+import { CalendarList } from './CalendarList';
+import { useCalendar } from './useCalendar';
+
+export function CalendarScreen() {
+  const calendar = useCalendar();
+  return (
+    <Screen header={<CalendarHeader calendar={calendar} />}>
+      <CalendarList calendar={calendar} />
+    </Screen>
+  );
+}
