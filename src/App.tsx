@@ -9,6 +9,7 @@ import { createOverlayStore, OverlayContext } from './components/overlays/overla
 import { Flows } from './flows/Flows';
 import { createFlowStore, FlowContext } from './flows/flowStore';
 import { AppLock } from './flows/lock/AppLock';
+import { RecoveryGate } from './flows/recovery/RecoveryGate';
 import { LocalizationProvider } from './i18n/LocalizationProvider';
 import { RootStack } from './navigation/RootStack';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
@@ -28,7 +29,9 @@ export function App({ services }: { services: AppServices }) {
           <AppLock>
             <ThemedNavigationContainer>
               <OverlayHost>
-                <RootStack />
+                <RecoveryGate>
+                  <RootStack />
+                </RecoveryGate>
                 <Flows />
               </OverlayHost>
             </ThemedNavigationContainer>

@@ -1,4 +1,5 @@
 import { ApplyFlow } from './apply/ApplyFlow';
+import { BackupFlow } from './backup/BackupFlow';
 import { CancellationFlow } from './cancellation/CancellationFlow';
 import { MarkCancelledSheet } from './cancellation/MarkCancelledSheet';
 import { useFlowStore } from './flowStore';
@@ -17,6 +18,7 @@ export function Flows() {
       <MarkCancelledSheet />
       <CancellationFlow />
       <ApplyFlow />
+      <BackupFlow />
     </>
   );
 }

@@ -1,14 +1,21 @@
 import { createStore, useStore } from 'zustand';
 
 import { createRequiredContext } from '../createRequiredContext';
+import type { Backup } from '../domain/backup/backupFile';
 import type { AppliedReview } from '../domain/suggestions/reviewResult';
 import type { Undo } from '../store/actionContext';
+import type { ExportKind } from './backup/buildExportFile';
 
 /** A sheet that any screen or notification can open. One is open at a time. */
 export type FlowSheet =
   | { kind: 'usage'; subscriptionIds: string[] }
+  | { kind: 'export'; exportKind: ExportKind }
+  | { kind: 'restore'; backup: Backup }
   | { kind: 'trial'; subscriptionId: string }
   | { kind: 'markCancelled'; subscriptionId: string };
+
+export type RestoreOutcome =
+  { kind: 'restored'; wasLockEnabled: boolean } | { kind: 'undone' | 'copyUnreadable' };
 
 export interface UndoableReview extends AppliedReview {
   /** One undo function per write, latest first. */
@@ -21,6 +28,8 @@ interface FlowState {
   appliedReview: UndoableReview | null;
   /** The URL of the current cancellation's page, if opening it failed. */
   failedCancellationUrl: string | null;
+  /** The outcome of a restore or its undo that has not been reported yet. */
+  restoreOutcome: RestoreOutcome | null;
   openSheet: (sheet: FlowSheet) => void;
   closeSheet: () => void;
 }
@@ -30,6 +39,7 @@ export function createFlowStore() {
     sheet: null,
     appliedReview: null,
     failedCancellationUrl: null,
+    restoreOutcome: null,
     openSheet: (sheet) => set({ sheet }),
     closeSheet: () => set({ sheet: null }),
   }));

@@ -54,9 +54,13 @@ export function createActionContext(
   /** Returns the data that was written, or null on failure. */
   function commitChange(change: DataChange): StoredData | null {
     const { data, storageStatus } = getState();
+    // Only syncs write while the recovery screen shows, so the refusal is not reported.
+    if (storageStatus === 'unreadable') {
+      return null;
+    }
     const context = createChangeContext();
     const nextData = applyChange(data, change, context);
-    if (storageStatus === 'unreadable' || nextData.subscriptions.length > MAX_SUBSCRIPTION_COUNT) {
+    if (nextData.subscriptions.length > MAX_SUBSCRIPTION_COUNT) {
       reportWriteFailure();
       return null;
     }

@@ -5,6 +5,7 @@ import { toIsoDate } from '../domain/dates/calendar';
 import { refreshSnapshots } from '../domain/history/snapshots';
 import type { AppServices } from '../services/AppServices';
 import { type ActionContext, createActionContext } from './actionContext';
+import { createBackupActions } from './actions/backupActions';
 import { createCancellationActions } from './actions/cancellationActions';
 import { createDeviceActions } from './actions/deviceActions';
 import { createReviewActions } from './actions/reviewActions';
@@ -16,6 +17,7 @@ import { loadCatalog, loadData } from './persistence';
 
 function createActions(context: ActionContext) {
   return {
+    ...createBackupActions(context),
     ...createCancellationActions(context),
     ...createDeviceActions(context),
     ...createReviewActions(context),

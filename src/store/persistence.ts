@@ -20,12 +20,17 @@ export function parseStoredData(text: string | null): StoredData | null {
   return result?.isValid === true ? result.data : null;
 }
 
+/** Returns the text under `data`, or the last good copy if the storage has discarded `data`. */
+export function readLatestText(storage: StorageService): string | null {
+  return storage.getString('data') ?? storage.getString('lastGoodData');
+}
+
 /**
- * Appends the text under `data` to `unreadableData`, on a new line, unless it is already there.
+ * Appends the latest text to `unreadableData`, on a new line, unless it is already there.
  * Returns false if it could not be saved, in which case `data` must not be overwritten.
  */
 export function preserveUnreadableData(storage: StorageService): boolean {
-  const text = storage.getString('data') ?? '';
+  const text = readLatestText(storage) ?? '';
   const earlierText = storage.getString('unreadableData');
   if (earlierText === null) {
     return saveText(storage, 'unreadableData', text);
@@ -37,13 +42,18 @@ export function preserveUnreadableData(storage: StorageService): boolean {
 
 export function loadData(storage: StorageService): Pick<AppStoreState, 'data' | 'storageStatus'> {
   const text = storage.getString('data');
-  const data = text === null ? EMPTY_DATA : parseStoredData(text);
+  const data = parseStoredData(text);
   if (data !== null) {
     return { data, storageStatus: 'ok' };
   }
-  const isPreserved = preserveUnreadableData(storage);
-  const lastGoodData = parseStoredData(storage.getString('lastGoodData'));
-  return isPreserved && lastGoodData !== null
+  const lastGoodText = storage.getString('lastGoodData');
+  if (text === null && lastGoodText === null) {
+    return { data: EMPTY_DATA, storageStatus: 'ok' };
+  }
+  const lastGoodData = parseStoredData(lastGoodText);
+  // MMKV discards a file that it cannot repair, which leaves no text to preserve.
+  const canOverwrite = text === null || preserveUnreadableData(storage);
+  return canOverwrite && lastGoodData !== null
     ? { data: lastGoodData, storageStatus: 'recovered' }
     : { data: EMPTY_DATA, storageStatus: 'unreadable' };
 }

@@ -44,6 +44,8 @@ export const storedDataSchema = userDataSchema.extend({
   scheduledNotifications: z.array(scheduledNotificationSchema),
   lastBackupAt: timestampSchema.nullable(),
   backupPromptDismissedAt: timestampSchema.nullable(),
+  /** Null once the restore has been undone. */
+  lastRestoreAt: timestampSchema.nullable(),
   lastCatalogCheckAt: timestampSchema.nullable(),
 });
 
@@ -65,5 +67,6 @@ export const EMPTY_DATA: StoredData = {
   scheduledNotifications: [],
   lastBackupAt: null,
   backupPromptDismissedAt: null,
+  lastRestoreAt: null,
   lastCatalogCheckAt: null,
 };

@@ -1,4 +1,19 @@
 import type { recovery as en } from '../en/recovery';
 import type { Translation } from '../Translation';
 
-export const recovery: Translation<typeof en> = {};
+export const recovery: Translation<typeof en> = {
+  title: 'データを読み込めません',
+  message:
+    '端末に保存されたデータが破損しています。データは削除せずに残してあります。バックアップがあれば、復元して続きから使えます。',
+  startEmpty: '最初から始める',
+  startEmptyTitle: '最初から始めますか？',
+  startEmptyMessage:
+    'サブスクを登録し直します。バックアップからの復元や破損データの書き出しは、あとから設定でも行えます。',
+  recoveredTitle: 'データを復旧しました',
+  recoveredMessage:
+    '最新のデータを読み込めなかったため、自動保存のコピーから復旧しました。直近の変更が反映されているかご確認ください。',
+  writeFailedTitle: '保存できませんでした',
+  writeFailedMessage:
+    '直前の変更は保存されていません。それまでのデータは残っています。端末の空き容量を増やして、もう一度お試しください。',
+  writeFailedAgain: '保存できませんでした。空き容量をご確認ください。',
+};

@@ -1,3 +1,4 @@
+import { BackupNotice } from './notices/BackupNotice';
 import { EndingTrialNotices } from './notices/EndingTrialNotices';
 import { PermissionNotice } from './notices/PermissionNotice';
 import { UnconfirmedCancellationNotice } from './notices/UnconfirmedCancellationNotice';
@@ -11,6 +12,7 @@ export function HomeNotices() {
       <UnconfirmedCancellationNotice />
       <UsageQuestionNotice />
       <PermissionNotice />
+      <BackupNotice />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListRow } from '../../components/primitives/ListRow';
 import { RadioIndicator } from '../../components/primitives/RadioIndicator';
 import { type Status, statusSchema } from '../../domain/settings/settingsSchema';
+import { RestoreButton } from '../../flows/backup/RestoreButton';
 import { useLocalization } from '../../i18n/localization';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { spacing } from '../../theme/tokens';
@@ -29,7 +30,12 @@ export function StatusStep({ onContinue }: { onContinue: () => void }) {
       illustration={<LogoLineup />}
       title={t('onboarding.statusTitle')}
       message={t('onboarding.statusMessage')}
-      footer={<Button label={t('common.continue')} onPress={onContinue} />}
+      footer={
+        <>
+          <Button label={t('common.continue')} onPress={onContinue} />
+          <RestoreButton variant="mutedText" />
+        </>
+      }
     >
       <View role="radiogroup" aria-label={t('onboarding.statusLabel')} style={styles.options}>
         {statusSchema.options.map((status) => (

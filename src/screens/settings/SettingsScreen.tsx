@@ -10,6 +10,7 @@ import { statusSchema } from '../../domain/settings/settingsSchema';
 import { useLocalization } from '../../i18n/localization';
 import { selectStatus } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
+import { DataSection } from './DataSection';
 import { DisplaySection } from './DisplaySection';
 import { NotificationSection } from './NotificationSection';
 import { PlusCard } from './PlusCard';
@@ -35,6 +36,7 @@ export function SettingsScreen() {
         />
         <NotificationSection />
         <PrivacySection />
+        <DataSection />
         <DisplaySection />
         <Section title={t('settings.app')}>
           <ListGroup>

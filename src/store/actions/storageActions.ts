@@ -1,6 +1,6 @@
 import { EMPTY_DATA } from '../../domain/data/dataSchema';
 import type { ActionContext } from '../actionContext';
-import { saveLastGoodCopy } from '../persistence';
+import { readLatestText, saveLastGoodCopy } from '../persistence';
 
 export function createStorageActions({ getState, setState, storage, replaceData }: ActionContext) {
   return {
@@ -15,6 +15,12 @@ export function createStorageActions({ getState, setState, storage, replaceData 
     /** Saves the recovered copy as the current data and ends the `recovered` status. */
     acceptRecoveredData: (): boolean =>
       getState().storageStatus === 'recovered' && replaceData(getState().data),
+
+    /** Returns the text that is unreadable now, or else what earlier recoveries preserved. */
+    readUnreadableData: (): string | null =>
+      getState().storageStatus === 'unreadable'
+        ? readLatestText(storage)
+        : storage.getString('unreadableData'),
 
     dismissWriteFailure: (): void => {
       setState({ hasWriteFailed: false });

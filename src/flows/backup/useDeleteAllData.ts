@@ -1,0 +1,38 @@
+import { useOverlayActions } from '../../components/overlays/overlayStore';
+import { useLocalization } from '../../i18n/localization';
+import { useServices } from '../../services/useServices';
+import { useAppActions } from '../../store/useAppStore';
+import { useFlowStore } from '../flowStore';
+
+/** Returns a function that asks for confirmation and then deletes all data. */
+export function useDeleteAllData(): () => void {
+  const { t } = useLocalization();
+  const { files } = useServices();
+  const { deleteAllData } = useAppActions();
+  const { showDialog, showToast } = useOverlayActions();
+  const openSheet = useFlowStore((state) => state.openSheet);
+
+  function deleteDataAndExports() {
+    if (deleteAllData()) {
+      // A failure is retried at the next launch.
+      files.deleteTemporaryFiles().catch(() => undefined);
+      showToast({ message: t('backup.deleteAll.deleted') });
+    }
+  }
+
+  return () => {
+    showDialog({
+      title: t('backup.deleteAll.title'),
+      message: t('backup.deleteAll.message'),
+      actions: [
+        { label: t('backup.deleteAll.confirm'), variant: 'danger', onPress: deleteDataAndExports },
+        {
+          label: t('backup.deleteAll.backUpFirst'),
+          variant: 'secondary',
+          onPress: () => openSheet({ kind: 'export', exportKind: 'backup' }),
+        },
+        { label: t('backup.deleteAll.keep'), variant: 'mutedText' },
+      ],
+    });
+  };
+}
