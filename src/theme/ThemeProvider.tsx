@@ -2,7 +2,7 @@ import { type ReactNode, useLayoutEffect, useMemo, useSyncExternalStore } from '
 import { StatusBar, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { DEFAULT_SETTINGS } from '../domain/settings/settingsSchema';
+import { getAccentColor } from '../domain/settings/getAccentColor';
 import { useServices } from '../services/useServices';
 import { useAppStore } from '../store/useAppStore';
 import { createTheme, ThemeContext } from './theme';
@@ -10,9 +10,7 @@ import { createTheme, ThemeContext } from './theme';
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { appearance } = useServices();
   const schemeSetting = useAppStore((state) => state.data.settings.colorScheme);
-  const accentColor = useAppStore(({ data: { settings } }) =>
-    settings.plus ? settings.themeColor : DEFAULT_SETTINGS.themeColor,
-  );
+  const accentColor = useAppStore((state) => getAccentColor(state.data.settings));
   const deviceScheme = useSyncExternalStore(appearance.onChange, appearance.getColorScheme);
   const fontScale = useSyncExternalStore(appearance.onChange, appearance.getFontScale);
   const windowWidth = useWindowDimensions().width;

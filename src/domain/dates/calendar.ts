@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { groupBy } from '../collections';
 import type { IsoDate, MonthKey, Timestamp } from './dateSchemas';
 
 export const MONTHS_PER_YEAR = 12;
@@ -80,4 +81,10 @@ export function compareChronologically(first: string, second: string): number {
     return 0;
   }
   return first < second ? -1 : 1;
+}
+
+/** Returns a copy in date order, with ties in their original order. It is linear in `items`. */
+export function sortByDate<Item extends { date: IsoDate }>(items: Item[]): Item[] {
+  const itemsByDate = groupBy(items, (item) => item.date);
+  return [...itemsByDate.keys()].sort().flatMap((date) => itemsByDate.get(date) ?? []);
 }
