@@ -4,6 +4,7 @@ import type {
   NotificationPermission,
   NotificationService,
   OpenedNotification,
+  PendingNotification,
 } from '../../src/services/NotificationService';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import {
@@ -29,6 +30,10 @@ export interface FakeNotifications extends NotificationService {
   getDeliveryLog: () => DeviceNotification[];
   /** Taps a delivered notification or one of its answer actions, which activates the app. */
   open: (id: string, answer?: UsageFrequency) => void;
+}
+
+function parseTime(notification: DeviceNotification): PendingNotification {
+  return { ...notification, at: new Date(notification.at) };
 }
 
 export function createFakeNotifications(
@@ -128,8 +133,8 @@ export function createFakeNotifications(
       deliverNotification({ id, at: clock.getNow().toISOString(), payload });
       return 'displayed';
     },
-    getPendingNotifications: () =>
-      Promise.resolve(getPending().map((pending) => ({ ...pending, at: new Date(pending.at) }))),
+    getPendingNotifications: () => Promise.resolve(getPending().map(parseTime)),
+    getDisplayedNotifications: () => Promise.resolve(getDelivered().map(parseTime)),
     cancel(id) {
       removeNotifications((notification) => notification.id === id);
       return Promise.resolve();

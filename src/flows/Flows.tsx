@@ -3,6 +3,7 @@ import { BackupFlow } from './backup/BackupFlow';
 import { CancellationFlow } from './cancellation/CancellationFlow';
 import { MarkCancelledSheet } from './cancellation/MarkCancelledSheet';
 import { useFlowStore } from './flowStore';
+import { NotificationRouter } from './notifications/NotificationRouter';
 import { TrialSheet } from './trial/TrialSheet';
 import { UsageSheet } from './usage/UsageSheet';
 
@@ -19,6 +20,7 @@ export function Flows() {
       <CancellationFlow />
       <ApplyFlow />
       <BackupFlow />
+      <NotificationRouter />
     </>
   );
 }

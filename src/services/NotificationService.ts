@@ -43,6 +43,8 @@ export interface NotificationService {
     payload: NotificationPayload,
   ) => Promise<'displayed' | 'denied'>;
   getPendingNotifications: () => Promise<PendingNotification[]>;
+  /** What the notification centre shows now. */
+  getDisplayedNotifications: () => Promise<PendingNotification[]>;
   /** Removes the notification, pending or displayed. */
   cancel: (id: string) => Promise<void>;
   /** Removes the subscription's notifications, pending or displayed. */

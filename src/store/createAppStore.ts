@@ -8,6 +8,7 @@ import { type ActionContext, createActionContext } from './actionContext';
 import { createBackupActions } from './actions/backupActions';
 import { createCancellationActions } from './actions/cancellationActions';
 import { createDeviceActions } from './actions/deviceActions';
+import { createNotificationActions } from './actions/notificationActions';
 import { createReviewActions } from './actions/reviewActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createStorageActions } from './actions/storageActions';
@@ -20,6 +21,7 @@ function createActions(context: ActionContext) {
     ...createBackupActions(context),
     ...createCancellationActions(context),
     ...createDeviceActions(context),
+    ...createNotificationActions(context),
     ...createReviewActions(context),
     ...createSettingsActions(context),
     ...createStorageActions(context),

@@ -50,6 +50,16 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     ]);
   });
 
+  test('lists a displayed notification', async () => {
+    const { notifications } = await createNotifeeAdapter(platform);
+
+    await notifications.displayNotification('id', USAGE_PAYLOAD);
+
+    expect(await notifications.getDisplayedNotifications()).toMatchObject([
+      { id: 'id', payload: USAGE_PAYLOAD },
+    ]);
+  });
+
   test('sets the trigger to the given time', async () => {
     const { notifications, device } = await createNotifeeAdapter(platform);
 

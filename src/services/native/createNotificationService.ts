@@ -54,9 +54,13 @@ async function getPendingNotifications(): Promise<PendingNotification[]> {
   return decodeEntries(await notifee.getTriggerNotifications());
 }
 
+async function getDisplayedNotifications(): Promise<PendingNotification[]> {
+  return decodeEntries(await notifee.getDisplayedNotifications());
+}
+
 async function cancelForSubscription(subscriptionId: string): Promise<void> {
   const pendingNotifications = await getPendingNotifications();
-  const displayedNotifications = decodeEntries(await notifee.getDisplayedNotifications());
+  const displayedNotifications = await getDisplayedNotifications();
   await Promise.all(
     [...pendingNotifications, ...displayedNotifications]
       .filter(({ payload }) => payload.subscriptionId === subscriptionId)
@@ -101,6 +105,7 @@ export function createNotificationService(): NotificationService {
   return {
     getPermissionStatus,
     getPendingNotifications,
+    getDisplayedNotifications,
     cancelForSubscription,
     onOpen,
     cancel: (id) => notifee.cancelNotification(id),
