@@ -3,6 +3,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 
 import { findPlan } from '../../domain/catalog/indexCatalog';
 import { useLocalization } from '../../i18n/localization';
+import { useTheme } from '../../theme/theme';
 import { Screen } from '../layout/Screen';
 import { Button } from '../primitives/Button';
 import { CancelUrlField } from './CancelUrlField';
@@ -31,6 +32,8 @@ export function SubscriptionForm(props: SubscriptionFormProps) {
   const { header, notice, focusedField, ...options } = props;
   const { environment } = options;
   const { t } = useLocalization();
+  // With large text, a pinned summary would leave no room for a field above the keyboard.
+  const isSummaryPinned = !useTheme().isStacked;
   const { form, hasErrors, submitForm } = useSubscriptionForm(options);
   const plan = findPlan(environment.catalog, useWatch({ control: form.control, name: 'planId' }));
   const isNewCatalogSubscription = plan !== null && environment.record === null;
@@ -42,7 +45,7 @@ export function SubscriptionForm(props: SubscriptionFormProps) {
           header={header}
           footer={
             <>
-              <FormSummary />
+              {isSummaryPinned && <FormSummary />}
               <Button label={t('common.save')} onPress={submitForm} isDisabled={hasErrors} />
             </>
           }
@@ -68,6 +71,7 @@ export function SubscriptionForm(props: SubscriptionFormProps) {
               <CancelUrlField autoFocus={focusedField === 'cancelUrl'} />
             )}
             <TrialField />
+            {!isSummaryPinned && <FormSummary />}
           </FormScrollView>
         </Screen>
       </FormProvider>

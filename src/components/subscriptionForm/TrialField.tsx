@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { getTrialEndDates, TRIAL_LENGTHS } from '../../domain/subscriptionForm/trialLengths';
 import { useLocalization } from '../../i18n/localization';
 import { Section } from '../layout/Section';
@@ -14,6 +16,16 @@ export function TrialField() {
   const { today } = useFormEnvironment();
   const { value: endDate, setValue: setEndDate, error } = useFormField('trialEndDate');
   const endDates = getTrialEndDates(today);
+  const lastEndDateRef = useRef(endDate);
+
+  function toggleTrial(isOn: boolean) {
+    if (isOn) {
+      setEndDate(lastEndDateRef.current ?? endDates.oneWeek);
+    } else {
+      lastEndDateRef.current = endDate;
+      setEndDate(null);
+    }
+  }
 
   return (
     <>
@@ -21,7 +33,7 @@ export function TrialField() {
         <SwitchRow
           title={t('subscriptionForm.trial')}
           isOn={endDate !== null}
-          onChange={(isOn) => setEndDate(isOn ? endDates.oneWeek : null)}
+          onChange={toggleTrial}
         />
       </Card>
       {endDate !== null && (

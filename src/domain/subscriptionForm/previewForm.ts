@@ -21,10 +21,13 @@ export interface FormPreview {
   totalYen: number | null;
 }
 
-/** Describes the result of saving `values`, which may be incomplete or invalid. */
+/**
+ * Describes the result of saving `values`, which may be incomplete or invalid.
+ * `otherTotalYen` is the monthly total of every other subscription.
+ */
 export function previewForm(
   values: FormValues,
-  currentTotalYen: number,
+  otherTotalYen: number,
   environment: FormEnvironment,
 ): FormPreview {
   const { record, today } = environment;
@@ -43,7 +46,6 @@ export function previewForm(
   );
 
   const isTrial = draft.state === 'trial';
-  const savedYen = record === null ? 0 : calculateMonthlyTotal([record], today);
   const draftYen = isTrial ? getMonthlyEquivalent(draft) : calculateMonthlyTotal([draft], today);
   const renewalDate = getRenewalDate(draft, today);
   // Google Play does not return to the anchor's day after a short month.
@@ -54,6 +56,6 @@ export function previewForm(
     nextChargeDate: draft.nextChargeDate,
     chargeDay: getDayOfMonth(chargeDayDate),
     isTrial,
-    totalYen: priceYen === null ? null : currentTotalYen - savedYen + draftYen,
+    totalYen: priceYen === null ? null : otherTotalYen + draftYen,
   };
 }

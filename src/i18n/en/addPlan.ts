@@ -1,7 +1,7 @@
 export const addPlan = {
   plan: 'Plan',
   seats: 'Up to {{seatCount}} people',
-  monthlyEquivalent: 'Works out at {{price}} a month',
+  monthlyEquivalent: 'About {{price}} a month',
   priceSource: 'Price as of {{month}}. {{note}}',
   useOwnPrice: 'I pay a different price',
   useListedPrice: 'Use the listed price',

@@ -5,6 +5,6 @@ export const addService = {
   sections: { popular: 'Popular', all: 'All services', results: 'Results' },
   notListed: 'Not listed',
   noResultsTitle: 'No match',
-  noResultsMessage: '“{{query}}” isn’t in our list, but you can still track it.',
+  noResultsMessage: '“{{query}}” isn’t in our list yet.',
   addManually: 'Add it by hand',
 } as const;

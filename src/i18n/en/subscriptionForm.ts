@@ -1,6 +1,6 @@
 export const subscriptionForm = {
   manualTitle: 'Add by hand',
-  editTitle: 'Edit {{name}}',
+  editTitle: 'Edit subscription',
   price: 'Price',
   priceHint: { month: 'What you pay each month', year: 'What you pay each year' },
   priceEquivalent: {
@@ -24,10 +24,9 @@ export const subscriptionForm = {
   trialEnd: 'Trial ends',
   trialLength: 'Time left in the trial',
   trialLengths: {
-    oneWeek: '1 week',
-    twoWeeks: '2 weeks',
-    oneMonth: '1 month',
-    threeMonths: '3 months',
+    oneWeek: 'In 1 week',
+    twoWeeks: 'In 2 weeks',
+    oneMonth: 'In 1 month',
   },
   firstCharge: 'First charge',
   firstChargeHint: 'Change this only if billing starts later.',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const subscriptionForm: Translation<typeof en> = {
   manualTitle: '手入力で追加',
-  editTitle: '{{name}}を編集',
+  editTitle: 'サブスクを編集',
   price: '料金',
   priceHint: { month: '毎月の支払額', year: '毎年の支払額' },
   priceEquivalent: {
@@ -26,7 +26,7 @@ export const subscriptionForm: Translation<typeof en> = {
   trial: '無料体験中',
   trialEnd: '無料体験の終了日',
   trialLength: '無料体験の残り期間',
-  trialLengths: { oneWeek: '1週間', twoWeeks: '2週間', oneMonth: '1か月', threeMonths: '3か月' },
+  trialLengths: { oneWeek: '1週間後', twoWeeks: '2週間後', oneMonth: '1か月後' },
   firstCharge: '初回の請求日',
   firstChargeHint: '終了日より後に請求される場合は変更してください。',
   newTotal: '月額合計',

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/primitives/EmptyState';
 import { useEnvironmentForRecord } from '../../components/subscriptionForm/formEnvironment';
 import { SubscriptionForm } from '../../components/subscriptionForm/SubscriptionForm';
 import { ServiceLogo } from '../../components/subscriptions/ServiceLogo';
+import { findPlan } from '../../domain/catalog/indexCatalog';
 import { findRecord } from '../../domain/data/tableUpdates';
 import { getRecordValues } from '../../domain/subscriptionForm/formValues';
 import { useLocalization } from '../../i18n/localization';
@@ -35,6 +36,7 @@ export function EditSubscriptionScreen({ route, navigation }: RootScreenProps<'E
   }
 
   const initialValues = getRecordValues(record, environment);
+  const hasNameField = findPlan(environment.catalog, record.planId) === null;
   return (
     <SubscriptionForm
       key={subscriptionId}
@@ -43,7 +45,7 @@ export function EditSubscriptionScreen({ route, navigation }: RootScreenProps<'E
       focusedField={focusedField}
       header={
         <ScreenHeader
-          title={t('subscriptionForm.editTitle', { name: initialValues.name })}
+          title={hasNameField ? t('subscriptionForm.editTitle') : initialValues.name}
           logo={<ServiceLogo source={record} size={36} />}
         />
       }
