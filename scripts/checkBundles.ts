@@ -24,6 +24,7 @@ function buildBundle(platform: string, bundlePath: string, sourceMapPath: string
     ['--entry-file', 'index.js'],
     ['--bundle-output', bundlePath],
     ['--sourcemap-output', sourceMapPath],
+    ['--assets-dest', path.join(OUTPUT_DIRECTORY, 'assets')],
   ];
   execFileSync(process.execPath, [CLI_PATH, 'bundle', ...options.flat()], {
     stdio: ['ignore', 'ignore', 'inherit'],
