@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { AddPlanScreen } from '../screens/addPlan/AddPlanScreen';
 import { AddServiceScreen } from '../screens/addService/AddServiceScreen';
+import { BudgetScreen } from '../screens/budget/BudgetScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EditSubscriptionScreen } from '../screens/editSubscription/EditSubscriptionScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
@@ -26,6 +27,7 @@ export function RootStack() {
           <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
           <Stack.Screen name="EditSubscription" component={EditSubscriptionScreen} />
           <Stack.Screen name="Calendar" component={CalendarScreen} />
+          <Stack.Screen name="Budget" component={BudgetScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
         </>
