@@ -7,6 +7,9 @@ import { createTypography, type Typography } from './typography';
 /** The narrowest content width, in points at the default text size, that fits two columns. */
 const MIN_TWO_COLUMN_WIDTH = 250;
 
+/** The narrowest content width, in the same unit, that fits an icon beside a row's text. */
+const MIN_ICON_ROW_WIDTH = 170;
+
 export interface ThemeOptions {
   colorScheme: ColorScheme;
   accentColor: AccentColor;
@@ -22,6 +25,8 @@ export interface Theme extends ThemeOptions {
   contentWidth: number;
   /** True when text is so large for the window that side-by-side content must be stacked. */
   isStacked: boolean;
+  /** True when text is so large that even a row's icons must move above it. */
+  isIconStacked: boolean;
 }
 
 export function createTheme(options: ThemeOptions): Theme {
@@ -32,6 +37,7 @@ export function createTheme(options: ThemeOptions): Theme {
     typography: createTypography(options.fontScale),
     contentWidth,
     isStacked: contentWidth / options.fontScale < MIN_TWO_COLUMN_WIDTH,
+    isIconStacked: contentWidth / options.fontScale < MIN_ICON_ROW_WIDTH,
   };
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createUseStyles } from '../../theme/createUseStyles';
 import type { TextColor } from '../../theme/palettes';
+import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
@@ -45,36 +46,55 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { isIconStacked } = useTheme();
   const label =
     accessibilityLabel ??
     [title, subtitle, value].filter((part) => typeof part === 'string').join(', ');
 
-  const content = (
-    <>
-      {leading}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant={titleVariant} color={titleColor}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="detail" color="muted">
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {typeof value === 'string' ? (
+  const body = (
+    <View style={styles.body}>
+      <View style={styles.texts}>
+        <Text variant={titleVariant} color={titleColor}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
           <Text variant="detail" color="muted">
-            {value}
+            {subtitle}
           </Text>
-        ) : (
-          value
         )}
       </View>
+      {typeof value === 'string' ? (
+        <Text variant="detail" color="muted">
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </View>
+  );
+  const trailing = (
+    <>
       {accessory}
       {hasChevron && <Icon name="chevron-right" color="muted" />}
     </>
   );
+  const content =
+    isIconStacked && leading ? (
+      <View style={styles.column}>
+        <View style={styles.line}>
+          {leading}
+          <View style={styles.spacer} />
+          {trailing}
+        </View>
+        <View style={styles.line}>{body}</View>
+      </View>
+    ) : (
+      <>
+        {leading}
+        {body}
+        {trailing}
+      </>
+    );
 
   if (!onPress) {
     return (
@@ -105,6 +125,9 @@ const useStyles = createUseStyles(({ isStacked }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  column: { flex: 1, gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  spacer: { flex: 1 },
   body: isStacked
     ? { flex: 1, alignItems: 'flex-start', gap: spacing.xs }
     : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
