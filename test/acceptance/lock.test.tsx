@@ -189,6 +189,39 @@ describe('content beneath the lock screen', () => {
   });
 });
 
+describe('the permission prompt on Android', () => {
+  async function openPermissionPrompt() {
+    const app = await renderWithLock({
+      systemUiAppState: 'background',
+      notificationPermission: 'notDetermined',
+    });
+    app.services.authentication.setOutcome('failed');
+    app.services.systemUi.hold();
+    await pressSetting(app, 'button', /^Notifications are off/);
+    return app;
+  }
+
+  test('does not lock the app', async () => {
+    const { services } = await openPermissionPrompt();
+
+    await actOnDevice(services.systemUi.release);
+
+    expect(queryLockScreen()).toBeNull();
+  });
+
+  test.each([
+    ['over a minute passes', 61_000],
+    ['the clock is set back', -3_600_000],
+  ])('locks the app if %s', async (_case, durationMs) => {
+    const { services } = await openPermissionPrompt();
+
+    await actOnDevice(() => services.clock.advanceMs(durationMs));
+    await actOnDevice(services.systemUi.release);
+
+    expect(queryLockScreen()).toBeVisible();
+  });
+});
+
 describe('a device without a passcode', () => {
   test('turns the lock off and says so', async () => {
     const app = await renderWithLock({ authenticationMethod: 'none' });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SYSTEM_SETTINGS_URL } from '../../dev/fakes/fakeLinks';
 import packageManifest from '../../package.json';
 import { FIXTURE_CATALOG_FILE } from '../fixtureCatalog';
 import { advanceTimers, renderApp } from '../renderApp';
@@ -84,6 +85,26 @@ test('the Plus card shows ownership', async () => {
   await renderSettings({ data: { settings: { plus: true } } });
 
   expect(screen.getByRole('button', { name: /^Sentei Plus, Yours for good/ })).toBeVisible();
+});
+
+test('the permission notice disappears once the permission is granted', async () => {
+  const { pressControl } = await renderSettings({
+    deviceState: { notificationPermission: 'notDetermined' },
+  });
+
+  await pressControl('button', /^Notifications are off/);
+
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+});
+
+test('the permission notice opens the system settings after a denial', async () => {
+  const { pressControl, services } = await renderSettings({
+    deviceState: { notificationPermission: 'denied' },
+  });
+
+  await pressControl('button', /^Notifications are off/);
+
+  expect(services.links.getOpenedUrls()).toEqual([SYSTEM_SETTINGS_URL]);
 });
 
 describe('About', () => {

@@ -30,7 +30,7 @@ export const settings: Translation<typeof en> = {
     passcode: 'パスコードでロック',
     none: 'アプリのロック',
   },
-  lockHint: '通知やウィジェットの内容も隠します',
+  lockHint: '通知・ウィジェットの内容も保護',
   display: '表示',
   language: '言語',
   languages: { system: '自動', en: 'English', ja: '日本語' },
