@@ -3,9 +3,10 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +28,7 @@ interface SheetProps {
   message?: string;
   /** Called on a swipe down, a backdrop press or Android Back. It must unmount the sheet. */
   onClose: () => void;
-  /** Identifies the content. The second tap of a double tap does not reach a new step. */
+  /** Identifies the content. A new step starts at its top and ignores a double tap's second tap. */
   stepKey?: string;
   children: ReactNode;
 }
@@ -41,16 +42,22 @@ export function Sheet({ illustration, title, message, onClose, stepKey, children
   const insets = useSafeAreaInsets();
   const { registerSheet } = useOverlayActions();
   const isTouchBlocked = useIsTouchBlocked(stepKey);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  // The portal host sets no keys, so a sheet that replaces a closed one would inherit its position.
+  const instanceKey = useId();
 
   useBackPress(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     return registerSheet();
   }, [registerSheet]);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepKey]);
 
   return (
     <Portal>
-      <Animated.View exiting={EXITING} style={StyleSheet.absoluteFill}>
+      <Animated.View key={instanceKey} exiting={EXITING} style={StyleSheet.absoluteFill}>
         <BottomSheet
           // As one accessible element, the sheet would hide its controls from VoiceOver.
           accessible={false}
@@ -63,7 +70,7 @@ export function Sheet({ illustration, title, message, onClose, stepKey, children
           style={styles.sheet}
           onClose={onClose}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView ref={scrollViewRef}>
             <View
               role="dialog"
               aria-label={title}
