@@ -11,16 +11,24 @@ interface TextLinkProps {
   /** Replaces `label` for screen readers when the label needs its context. */
   accessibilityLabel?: string;
   icon?: IconName;
+  /** `muted` for an action that repeats on every row. */
+  color?: 'primary' | 'muted';
 }
 
 /** A small text action that aligns with the text around it and keeps a full-size target. */
-export function TextLink({ label, onPress, accessibilityLabel = label, icon }: TextLinkProps) {
+export function TextLink({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  icon,
+  color = 'primary',
+}: TextLinkProps) {
   return (
     <Pressable label={accessibilityLabel} onPress={onPress} style={styles.link}>
-      <Text variant="detailStrong" color="primary" style={styles.label}>
+      <Text variant="detailStrong" color={color} style={styles.label}>
         {label}
       </Text>
-      {icon && <Icon name={icon} size={18} color="primary" />}
+      {icon && <Icon name={icon} size={18} color={color} />}
     </Pressable>
   );
 }

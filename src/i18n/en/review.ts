@@ -38,7 +38,7 @@ export const review = {
   showAgain: 'Show again',
   showAllAgain: 'Show them again',
   share: {
-    title: 'How many people will split the bill?',
+    title: 'How many will split the bill?',
     message: '{{terms}}. Count yourself too: your share becomes your price.',
     option: '{{shareCount}} people',
     each: '{{amount}} a month each',
@@ -46,7 +46,7 @@ export const review = {
   checkIn: {
     title_one: 'Check in on {{count}} subscription',
     title_other: 'Check in on {{count}} subscriptions',
-    message: 'One tap each shows what you could save.',
+    message: 'One tap each to find savings',
     start: 'Start',
     startFirst: 'Find my savings',
   },

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const cancellation: Translation<typeof en> = {
   ready: {
     title: '{{name}}を解約する',
-    message: '解約ページで手続きをしたら、この画面に戻って記録しましょう。',
+    message: '手続きが済んだら、この画面に戻ってください。',
   },
   question: {
     title: '{{name}}は解約できましたか？',
@@ -16,10 +16,10 @@ export const cancellation: Translation<typeof en> = {
   },
   openFailed: {
     title: 'ページを開けませんでした',
-    message: '{{name}}の解約ページをこの端末で開けませんでした。',
+    message: '{{name}}の解約ページのURLを確認するか、別の方法で手続きしてください。',
   },
   mark: {
-    title: '{{name}}を解約済みにする',
+    title: '{{name}}の解約を記録',
     message: 'Senteiでは解約の手続きはできません。サービス側でも必ず解約してください。',
   },
   date: {
@@ -35,7 +35,7 @@ export const cancellation: Translation<typeof en> = {
   openOfficialSite: '公式サイトを開く',
   addUrl: 'URLを登録する',
   editUrl: 'URLを編集する',
-  markCancelled: '解約済みにする',
+  markCancelled: '解約を記録する',
   confirm: 'はい、解約しました',
   deny: 'まだしていない',
   skip: 'スキップ',

@@ -9,7 +9,7 @@ export const review: Translation<typeof en> = {
   yearlySaving: '年間{{amount}}の節約',
   maximumSaving: '提案を選ぶと最大で月{{amount}}の節約',
   tickHint: '提案を選ぶと見直し後の金額がわかります',
-  apply: '{{count}}件の見直しを進める',
+  apply: '{{count}}件を見直す',
   dockTotal: '見直し後 {{amount}}',
   monthlySaving: '月{{amount}}の節約',
   group: {
@@ -33,7 +33,7 @@ export const review: Translation<typeof en> = {
     share: '{{terms}}。{{shareCount}}人なら1人あたり月{{amount}}',
     nextCharge: '次回は{{date}}に{{price}}の請求',
   },
-  action: { switch: '「{{plan}}」に変更', cancel: '{{name}}を解約' },
+  action: { switch: '{{plan}}に変更', cancel: '{{name}}を解約' },
   hide: '今回は見送る',
   hiddenToast: '{{name}}の提案を見送りました',
   hiddenTitle: '見送った提案',
@@ -47,7 +47,7 @@ export const review: Translation<typeof en> = {
   },
   checkIn: {
     title: '{{count}}件の利用状況をチェック',
-    message: '1件1タップで、節約できる金額がわかります。',
+    message: '1件1タップでムダを見つけます',
     start: '始める',
     startFirst: '節約できるか調べる',
   },

@@ -18,7 +18,11 @@ import { useScreenSheet } from '../../flows/useScreenSheet';
 import { formatYen } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
 import { createUseStyles } from '../../theme/createUseStyles';
+import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+
+/** Below this content width, at the default text size, the saving moves under the reason. */
+const MIN_AMOUNT_COLUMN_WIDTH = 320;
 
 export interface SuggestionCardProps {
   suggestion: ResolvedSuggestion;
@@ -33,6 +37,8 @@ export const SuggestionCard = memo(function SuggestionCard(props: SuggestionCard
   const { subscription } = suggestion;
   const { t } = useLocalization();
   const styles = useStyles();
+  const { contentWidth, fontScale } = useTheme();
+  const hasAmountColumn = contentWidth / fontScale >= MIN_AMOUNT_COLUMN_WIDTH;
   const { name, reason, terms } = useSuggestionTexts(suggestion, shareCount);
   const hideSuggestion = useHideSuggestion(suggestion);
   const [openSheet, setOpenSheet] = useScreenSheet<'share'>();
@@ -69,8 +75,13 @@ export const SuggestionCard = memo(function SuggestionCard(props: SuggestionCard
           </View>
         }
         title={name}
-        subtitle={reason}
-        value={<SavingAmount savingYenMonthly={savingYenMonthly} />}
+        subtitle={
+          <>
+            {reason}
+            {!hasAmountColumn && <Text variant="bodyStrong" color="success">{`\n${saving}`}</Text>}
+          </>
+        }
+        value={hasAmountColumn && <SavingAmount savingYenMonthly={savingYenMonthly} />}
         onPress={handlePress}
       />
       <Divider isInset />
@@ -81,6 +92,8 @@ export const SuggestionCard = memo(function SuggestionCard(props: SuggestionCard
         <TextLink
           label={t('review.hide')}
           accessibilityLabel={[t('review.hide'), name, reason].join(', ')}
+          icon="close"
+          color="muted"
           onPress={hideSuggestion}
         />
       </View>
