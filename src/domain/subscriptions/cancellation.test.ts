@@ -1,7 +1,11 @@
 import { buildCatalogService, buildSubscriptionRecord } from '../../../test/builders';
-import { FIXTURE_CATALOG_FILE } from '../../../test/fixtureCatalog';
+import {
+  buildRecordForPlan,
+  FIXTURE_CATALOG,
+  FIXTURE_CATALOG_FILE,
+} from '../../../test/fixtureCatalog';
 import { indexCatalog } from '../catalog/indexCatalog';
-import { getCancellationPage, getDayBeforeNextCharge } from './cancellation';
+import { getCancellationPage, getDayBeforeNextCharge, getPlanChangeUrl } from './cancellation';
 
 describe('getCancellationPage', () => {
   const service = buildCatalogService({
@@ -57,4 +61,23 @@ test.each([
   ['2027-01-19', null],
 ])('on %s the day before a charge on the 20th is offered as %s', (today, expected) => {
   expect(getDayBeforeNextCharge(buildSubscriptionRecord(), today)).toBe(expected);
+});
+
+describe('getPlanChangeUrl', () => {
+  test("returns the store's page for a subscription that a store bills", () => {
+    const record = buildRecordForPlan('melodia-standard', {
+      route: 'appstore',
+      billingProvider: 'google',
+    });
+
+    expect(getPlanChangeUrl(record, FIXTURE_CATALOG)).toBe(
+      'https://play.google.com/store/account/subscriptions',
+    );
+  });
+
+  test('returns the official site for a subscription that the service bills', () => {
+    const record = buildRecordForPlan('melodia-standard');
+
+    expect(getPlanChangeUrl(record, FIXTURE_CATALOG)).toBe('https://melodia.example.com/');
+  });
 });

@@ -1,0 +1,62 @@
+import { buildSubscriptionRecord } from '../../../test/builders';
+import { buildRecordForPlan, getFixtureProduct } from '../../../test/fixtureCatalog';
+import { calculateReviewResult } from './reviewResult';
+
+const TODAY = '2027-01-11';
+
+/** A null entry of `cancelDates` is a skipped cancellation. */
+function calculateCancellationResult(cancelDates, overrides = {}) {
+  const previousRecords = cancelDates.map(() => buildSubscriptionRecord(overrides));
+  const changes = previousRecords.map(({ id }) => ({ type: 'cancel', subscriptionId: id }));
+  const records = previousRecords.map((record, index) => ({
+    ...record,
+    cancelDate: cancelDates[index],
+  }));
+  return calculateReviewResult({ changes, previousRecords }, records, TODAY);
+}
+
+test('a skipped cancellation adds no saving', () => {
+  expect(calculateCancellationResult([TODAY, null])).toMatchObject({
+    previousTotalYen: 2000,
+    monthlyTotalYen: 1000,
+    savingYenYearly: 12000,
+    futureTotal: null,
+  });
+});
+
+test('futureTotal is the total on the last future cancelDate', () => {
+  expect(calculateCancellationResult(['2027-02-01', '2027-01-19', null])).toMatchObject({
+    monthlyTotalYen: 3000,
+    futureTotal: { date: '2027-02-01', monthlyTotalYen: 1000 },
+  });
+});
+
+test('a cancelled trial saves its paid price and lowers no total', () => {
+  expect(calculateCancellationResult(['2027-01-19'], { trialEndDate: '2027-01-20' })).toMatchObject(
+    {
+      monthlyTotalYen: 0,
+      savingYenYearly: 12000,
+      futureTotal: null,
+    },
+  );
+});
+
+test('a switch to a yearly plan saves the difference of the real prices', () => {
+  const record = buildRecordForPlan('streamly-standard');
+  const targetPlan = getFixtureProduct('streamly-yearly').plan;
+  const changes = [{ type: 'cheaperPlan', subscriptionId: record.id, targetPlan }];
+  const records = [{ ...record, priceYen: 11999, cycle: 'year' }];
+
+  const result = calculateReviewResult({ changes, previousRecords: [record] }, records, TODAY);
+
+  expect(result.savingYenYearly).toBe(2401);
+});
+
+test('a subscription deleted during the review is left out', () => {
+  const record = buildSubscriptionRecord();
+  const changes = [{ type: 'cancel', subscriptionId: record.id }];
+
+  const result = calculateReviewResult({ changes, previousRecords: [record] }, [], TODAY);
+
+  expect(result).toMatchObject({ cancelledRecords: [], savingYenYearly: 0 });
+});

@@ -1,0 +1,196 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSubscriptionRecord, buildUsageAnswer } from '../builders';
+import { buildRecordForPlan } from '../fixtureCatalog';
+import { advanceTimers } from '../renderApp';
+import { renderAppWithSteps, renderReviewTab } from './reviewSteps';
+
+const streamly = buildRecordForPlan('streamly-standard');
+const melodia = buildRecordForPlan('melodia-standard');
+const gym = buildSubscriptionRecord({ cancelUrl: 'https://gym.example.com/cancel' });
+
+const data = {
+  subscriptions: [streamly, melodia, gym],
+  usageAnswers: [melodia, gym].map(({ id }) =>
+    buildUsageAnswer({ subscriptionId: id, answer: 'none' }),
+  ),
+};
+
+async function applySuggestions(names) {
+  const app = await renderReviewTab({ data });
+  for (const name of names) {
+    await app.tickSuggestion(new RegExp(`^${name}`));
+  }
+  await app.pressButton(/^Apply/);
+  return app;
+}
+
+async function openPageAndReturn(app) {
+  await app.pressButton('Open cancellation page');
+  await app.enterForeground();
+}
+
+async function cancelCurrentSubscription(app) {
+  await openPageAndReturn(app);
+  await app.pressButton('Yes, I cancelled');
+}
+
+describe('a plan switch', () => {
+  test('updates the record and keeps the next charge date', async () => {
+    const app = await applySuggestions(['Streamly']);
+
+    expect(app.readStoredData().subscriptions[0]).toMatchObject({
+      planId: 'streamly-yearly',
+      priceYen: 12000,
+      billingAnchorDate: '2027-01-20',
+    });
+  });
+
+  test('links to the service, where the switch must also be made', async () => {
+    const app = await applySuggestions(['Streamly']);
+    expect(screen.getByText(/Make each switch with the service too/)).toBeOnTheScreen();
+
+    await app.pressControl('link', 'Streamly, Switch to Standard Yearly');
+
+    expect(app.services.links.getOpenedUrls()).toEqual(['https://streamly.example.com/']);
+  });
+
+  test('keeps the tick and shows no result if the write fails', async () => {
+    const app = await renderReviewTab({ data });
+    await app.tickSuggestion(/^Streamly/);
+    app.services.storage.setFailing(true);
+
+    await app.pressButton(/^Apply/);
+    await app.pressButton('OK');
+
+    expect(screen.getByRole('checkbox', { name: /^Streamly/ })).toBeChecked();
+    expect(screen.queryByText(/^You’ll save/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('the cancellation queue', () => {
+  test('a single cancellation opens its page on Apply', async () => {
+    const app = await applySuggestions(['Gym']);
+
+    expect(app.services.links.getOpenedUrls()).toEqual([gym.cancelUrl]);
+  });
+
+  test('several cancellations are shown one at a time, each page opened by a tap', async () => {
+    const app = await applySuggestions(['Melodia', 'Gym']);
+    expect(screen.getByText('Cancellation 1 of 2')).toBeOnTheScreen();
+
+    await cancelCurrentSubscription(app);
+
+    expect(screen.getByText('Cancellation 2 of 2')).toBeOnTheScreen();
+    expect(app.services.links.getOpenedUrls()).toEqual(['https://melodia.example.com/cancel']);
+  });
+
+  test('a double tap on Skip skips one cancellation', async () => {
+    const app = await applySuggestions(['Melodia', 'Gym']);
+
+    await app.user.press(screen.getByRole('button', { name: 'Skip this one' }));
+    await app.user.press(screen.getByRole('button', { name: 'Skip this one' }));
+    await advanceTimers();
+
+    expect(screen.getByRole('heading', { name: 'Cancel Gym' })).toBeOnTheScreen();
+  });
+
+  test('stopping before any cancellation changes nothing', async () => {
+    const app = await applySuggestions(['Melodia', 'Gym']);
+
+    await app.pressButton('Stop here');
+
+    expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
+    expect(app.readStoredData()).toMatchObject({ pendingCancellations: [], reviewEvents: [] });
+  });
+});
+
+describe('the result', () => {
+  test("Home's total equals the projected total once everything is done", async () => {
+    const app = await renderReviewTab({ data });
+    await app.tickSuggestion(/^Streamly/);
+    await app.tickSuggestion(/^Melodia/);
+    expect(screen.getByLabelText('Projected total, ¥2,000')).toBeOnTheScreen();
+
+    await app.pressButton('Apply 2 changes');
+    await cancelCurrentSubscription(app);
+    await app.pressButton('Done');
+    await app.openTab('Home');
+
+    expect(screen.getByLabelText('Monthly total, ¥2,000')).toBeOnTheScreen();
+  });
+
+  test('leaves out a skipped cancellation', async () => {
+    const app = await applySuggestions(['Streamly', 'Melodia', 'Gym']);
+
+    await app.pressButton('Skip this one');
+    await cancelCurrentSubscription(app);
+
+    expect(screen.getByRole('heading', { name: 'You’ll save ¥14,400 a year' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('New monthly total, ¥2,080')).toBeOnTheScreen();
+  });
+
+  test('states the total after a future cancellation date', async () => {
+    const app = await applySuggestions(['Gym']);
+    await app.enterForeground();
+
+    await app.pressControl('radio', /^Day before/);
+    await app.pressButton('Yes, I cancelled');
+
+    expect(screen.getByText('Drops to ¥2,280 on Jan 19')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the result', ['Undo']],
+    ['the toast that follows the result', ['Done', 'Undo']],
+  ])('Undo in %s reverts switches, cancellations and events', async (_, buttonNames) => {
+    const app = await applySuggestions(['Streamly', 'Gym']);
+    await cancelCurrentSubscription(app);
+
+    for (const name of buttonNames) {
+      await app.pressButton(name);
+    }
+
+    expect(app.readStoredData()).toMatchObject({
+      subscriptions: data.subscriptions,
+      reviewEvents: [],
+    });
+  });
+});
+
+describe('suggestions on Subscription detail', () => {
+  async function openDetail(subscription) {
+    const app = await renderAppWithSteps({ data: { subscriptions: [subscription] } });
+    await app.pressButton(new RegExp(`^${subscription.savedName}`));
+    return app;
+  }
+
+  test('a plan switch can be applied', async () => {
+    const app = await openDetail(streamly);
+    await app.pressButton('Switch to Standard Yearly, Save ¥200 a month');
+
+    await app.pressButton('Switch plan');
+
+    expect(screen.getByRole('heading', { name: 'You’ll save ¥2,400 a year' })).toBeOnTheScreen();
+  });
+
+  test('a family plan asks for the share count first', async () => {
+    const app = await openDetail(buildRecordForPlan('tunebox-individual'));
+    await app.pressButton(/^Switch to Family/);
+
+    await app.pressButton('Choose how many share it');
+    await app.pressButton(/^2 people/);
+
+    expect(screen.getByLabelText('New monthly total, ¥840')).toBeOnTheScreen();
+  });
+
+  test('hiding the last suggestion removes the section', async () => {
+    const app = await openDetail(streamly);
+    await app.pressButton(/^Switch to/);
+
+    await app.pressButton('Not for me');
+
+    expect(screen.getByRole('button', { name: 'Mark cancelled' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Suggestion' })).not.toBeOnTheScreen();
+  });
+});
