@@ -13,7 +13,7 @@ export const calendar = {
   past: 'Already charged',
   showMonth: 'Show whole month',
   firstCharge: 'first charge',
-  afterTrial: 'After free trial',
+  afterTrial: 'After trial',
   cycle: { month: 'monthly', year: 'yearly' },
   emptyDay: 'Nothing is charged on this day.',
   emptyMonthTitle: 'No charges in {{month}}',

@@ -3,7 +3,7 @@ export const history = {
   emptyMessage: 'Add a subscription, and your monthly totals and savings will build up here.',
   saved: 'Saved by your reviews',
   savedPerYear: 'That’s {{amount}} a year',
-  nothingSaved: 'Cancel or switch a plan and the saving shows here.',
+  nothingSaved: 'Your savings will add up here',
   chart: {
     title: 'Monthly total',
     previousMonth: 'Previous month',

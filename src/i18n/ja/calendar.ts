@@ -15,7 +15,7 @@ export const calendar: Translation<typeof en> = {
   past: '請求済み',
   showMonth: '月全体を表示',
   firstCharge: '初回請求',
-  afterTrial: '無料体験の終了後',
+  afterTrial: '無料体験後',
   cycle: { month: '月払い', year: '年払い' },
   emptyDay: 'この日の請求はありません。',
   emptyMonthTitle: '{{month}}の請求はありません',

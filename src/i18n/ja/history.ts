@@ -6,7 +6,7 @@ export const history: Translation<typeof en> = {
   emptyMessage: 'サブスクを追加すると、毎月の合計と節約額がここに記録されます。',
   saved: '見直しで節約できた金額',
   savedPerYear: '年間で{{amount}}の節約',
-  nothingSaved: '解約やプラン変更をすると、節約額がここに表示されます。',
+  nothingSaved: '解約やプラン変更の成果がここに出ます',
   chart: {
     title: '月額の推移',
     previousMonth: '前の月',

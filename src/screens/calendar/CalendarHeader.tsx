@@ -10,7 +10,7 @@ import { spacing } from '../../theme/tokens';
 import type { CalendarState } from './useCalendar';
 
 /** The content width, at the default text size, that fits a month's name beside three buttons. */
-const MIN_SINGLE_ROW_WIDTH = 280;
+const MIN_SINGLE_ROW_WIDTH = 340;
 
 export function CalendarHeader({ calendar }: { calendar: CalendarState }) {
   const { t, formatDate } = useLocalization();

@@ -7,7 +7,8 @@ export function CalendarScreen() {
   const calendar = useCalendar();
   return (
     <Screen header={<CalendarHeader calendar={calendar} />}>
-      <CalendarList calendar={calendar} />
+      {/* The key returns the list to its top when the month changes. */}
+      <CalendarList key={calendar.month} calendar={calendar} />
     </Screen>
   );
 }
