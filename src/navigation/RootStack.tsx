@@ -4,10 +4,12 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { AddPlanScreen } from '../screens/addPlan/AddPlanScreen';
 import { AddServiceScreen } from '../screens/addService/AddServiceScreen';
 import { BudgetScreen } from '../screens/budget/BudgetScreen';
+import { AppearanceScreen } from '../screens/appearance/AppearanceScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EditSubscriptionScreen } from '../screens/editSubscription/EditSubscriptionScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SubscriptionDetailScreen } from '../screens/subscriptionDetail/SubscriptionDetailScreen';
 import { useAppStore } from '../store/useAppStore';
 import type { RootStackParamList } from './routes';
@@ -28,6 +30,8 @@ export function RootStack() {
           <Stack.Screen name="EditSubscription" component={EditSubscriptionScreen} />
           <Stack.Screen name="Calendar" component={CalendarScreen} />
           <Stack.Screen name="Budget" component={BudgetScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Appearance" component={AppearanceScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
         </>

@@ -23,6 +23,8 @@ export interface ActionContext extends Pick<StoreApi<AppStoreState>, 'getState' 
   clock: ClockService;
   /** Saves the result of `change`, then updates the state. On failure only `hasWriteFailed` changes. */
   writeData: (change: DataChange) => boolean;
+  /** Like `writeData`, but a failure changes nothing. For writes that the user did not ask for. */
+  writeDataSilently: (change: DataChange) => boolean;
   /** Like `writeData`, but returns an undo function, or null on failure. */
   writeUndoableData: (change: DataChange) => Undo | null;
   /** Replaces all data, as a restore does. Unlike `writeData`, it works on unreadable storage. */
@@ -46,7 +48,7 @@ export function createActionContext(
 
   function commitState(nextState: Partial<AppStoreState> & { data: StoredData }): boolean {
     if (!saveText(storage, 'data', JSON.stringify(nextState.data))) {
-      return reportWriteFailure();
+      return false;
     }
     setState(nextState);
     return true;
@@ -62,23 +64,28 @@ export function createActionContext(
     const context = createChangeContext();
     const nextData = applyChange(data, change, context);
     if (nextData.subscriptions.length > MAX_SUBSCRIPTION_COUNT) {
-      reportWriteFailure();
       return null;
     }
     const isSaved = nextData === data || commitState({ data: nextData, today: context.today });
     return isSaved ? nextData : null;
   }
 
-  function writeData(change: DataChange): boolean {
+  function writeDataSilently(change: DataChange): boolean {
     return commitChange(change) !== null;
+  }
+
+  function writeData(change: DataChange): boolean {
+    return writeDataSilently(change) || reportWriteFailure();
   }
 
   function writeUndoableData(change: DataChange): Undo | null {
     const before = getState().data;
     const after = commitChange(change);
-    return after === null
-      ? null
-      : () => writeData((current) => revertChange({ before, after, current }));
+    if (after === null) {
+      reportWriteFailure();
+      return null;
+    }
+    return () => writeData((current) => revertChange({ before, after, current }));
   }
 
   function replaceData(data: StoredData): boolean {
@@ -87,8 +94,20 @@ export function createActionContext(
     }
     const { today, now } = createChangeContext();
     const nextData = carryOverDeliveries(data, getState().data.scheduledNotifications, now);
-    return commitState({ data: refreshSnapshots(nextData, today), today, storageStatus: 'ok' });
+    return (
+      commitState({ data: refreshSnapshots(nextData, today), today, storageStatus: 'ok' }) ||
+      reportWriteFailure()
+    );
   }
 
-  return { getState, setState, storage, clock, writeData, writeUndoableData, replaceData };
+  return {
+    getState,
+    setState,
+    storage,
+    clock,
+    writeData,
+    writeDataSilently,
+    writeUndoableData,
+    replaceData,
+  };
 }

@@ -7,7 +7,9 @@ import type { AppServices } from '../services/AppServices';
 import { type ActionContext, createActionContext } from './actionContext';
 import { createBackupActions } from './actions/backupActions';
 import { createCancellationActions } from './actions/cancellationActions';
+import { createCatalogActions } from './actions/catalogActions';
 import { createDeviceActions } from './actions/deviceActions';
+import { createEntitlementActions } from './actions/entitlementActions';
 import { createNotificationActions } from './actions/notificationActions';
 import { createReviewActions } from './actions/reviewActions';
 import { createSettingsActions } from './actions/settingsActions';
@@ -20,7 +22,9 @@ function createActions(context: ActionContext) {
   return {
     ...createBackupActions(context),
     ...createCancellationActions(context),
+    ...createCatalogActions(context),
     ...createDeviceActions(context),
+    ...createEntitlementActions(context),
     ...createNotificationActions(context),
     ...createReviewActions(context),
     ...createSettingsActions(context),

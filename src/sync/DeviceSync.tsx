@@ -1,4 +1,7 @@
 import { useNotificationSync } from './notifications/useNotificationSync';
+import { useAppIconSync } from './useAppIconSync';
+import { useCatalogSync } from './useCatalogSync';
+import { useEntitlementSync } from './useEntitlementSync';
 import { useStorageSync } from './useStorageSync';
 import { useTodaySync } from './useTodaySync';
 import { useWidgetSync } from './widget/useWidgetSync';
@@ -7,6 +10,9 @@ import { useWidgetSync } from './widget/useWidgetSync';
 export function DeviceSync() {
   useTodaySync();
   useStorageSync();
+  useEntitlementSync();
+  useAppIconSync();
+  useCatalogSync();
   useNotificationSync();
   useWidgetSync();
   return null;

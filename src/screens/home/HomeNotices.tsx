@@ -1,6 +1,7 @@
 import { BackupNotice } from './notices/BackupNotice';
 import { EndingTrialNotices } from './notices/EndingTrialNotices';
 import { PermissionNotice } from './notices/PermissionNotice';
+import { PriceChangeNotice } from './notices/PriceChangeNotice';
 import { UnconfirmedCancellationNotice } from './notices/UnconfirmedCancellationNotice';
 import { UsageQuestionNotice } from './notices/UsageQuestionNotice';
 
@@ -11,6 +12,7 @@ export function HomeNotices() {
       <EndingTrialNotices />
       <UnconfirmedCancellationNotice />
       <UsageQuestionNotice />
+      <PriceChangeNotice />
       <PermissionNotice />
       <BackupNotice />
     </>

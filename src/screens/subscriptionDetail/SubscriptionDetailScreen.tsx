@@ -16,6 +16,7 @@ import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { CancellationActions } from './CancellationActions';
 import { DeleteButton } from './DeleteButton';
 import { NoteSection } from './NoteSection';
+import { PriceHistorySection } from './PriceHistorySection';
 import { SuggestionSection } from './SuggestionSection';
 import { SummaryCard } from './SummaryCard';
 import { UsageSection } from './UsageSection';
@@ -60,6 +61,7 @@ export function SubscriptionDetailScreen({
         {isTrial(subscription) && <TrialNotice trial={subscription} />}
         <UsageSection subscription={subscription} />
         <SuggestionSection subscriptionId={subscriptionId} />
+        <PriceHistorySection subscription={subscription} />
         {subscription.cancelDate === null && (
           <Card isPadded={false}>
             <SwitchRow
