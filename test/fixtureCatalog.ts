@@ -124,3 +124,13 @@ export function buildRecordForPlan(
     ...overrides,
   });
 }
+
+/** Version 2 of the fixture catalog, published on 10 January 2027, with the given prices. */
+export function buildCatalogUpdate(pricesByPlanId: Record<string, number>): CatalogFile {
+  return {
+    catalogVersion: 2,
+    publishedDate: '2027-01-10',
+    services,
+    plans: plans.map((plan) => ({ ...plan, priceYen: pricesByPlanId[plan.id] ?? plan.priceYen })),
+  };
+}
