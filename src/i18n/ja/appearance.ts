@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const appearance: Translation<typeof en> = {
   preview: '「{{name}}」のプレビュー',
-  previewHint: 'カラーは自由に試せます。Plusならアプリ全体に反映されます。',
+  previewHint: 'カラーはプレビューで自由に試せます。',
   color: { title: 'テーマカラー', option: '{{name}}のカラー' },
   icon: { title: 'アプリアイコン', option: '{{name}}のアイコン' },
   names: { violet: 'すみれ', ocean: 'うみ', emerald: 'ひすい', sakura: 'さくら', amber: 'こはく' },

@@ -116,7 +116,10 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.primarySoft,
   },
   addButton: {
-    padding: spacing.sm,
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.primaryFill,
     boxShadow: `0 4px 10px ${colors.primaryGlow}`,

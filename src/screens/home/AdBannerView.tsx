@@ -10,7 +10,7 @@ import { createUseStyles } from '../../theme/createUseStyles';
 import { useTheme } from '../../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../theme/tokens';
 
-/** Its text variants have a low scale limit, so that large text leaves the screen to the list. */
+/** With large text it uses variants with a low scale limit, so that the list keeps its height. */
 export function AdBannerView({ banner: { feature } }: { banner: AdBanner }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
@@ -29,7 +29,11 @@ export function AdBannerView({ banner: { feature } }: { banner: AdBanner }) {
           {t('ads.label')}
         </Text>
       </View>
-      <Text variant={isStacked ? 'gridCell' : 'caption'} color="secondary" style={styles.message}>
+      <Text
+        variant={isStacked ? 'gridCaption' : 'caption'}
+        color="secondary"
+        style={styles.message}
+      >
         {message}
       </Text>
       {isStacked ? (
@@ -63,5 +67,5 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.mutedSoft,
   },
   bold: { fontWeight: '700' },
-  message: { flex: 1, fontWeight: '400' },
+  message: { flex: 1 },
 }));

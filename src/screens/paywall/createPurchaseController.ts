@@ -80,6 +80,7 @@ export function createPurchaseController(options: PurchaseControllerOptions) {
 
   /** Does nothing while an earlier request is within its timeout. */
   async function sendRequest(request: StoreRequest): Promise<void> {
+    // The initial status is already `waiting`, so that the first frame shows the price loading.
     if (requestCount > 0 && store.getState().status === 'waiting') {
       return;
     }
