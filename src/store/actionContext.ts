@@ -7,7 +7,6 @@ import type { StoredData } from '../domain/data/dataSchema';
 import { revertChange } from '../domain/data/revertChange';
 import { toIsoDate } from '../domain/dates/calendar';
 import { refreshSnapshots } from '../domain/history/snapshots';
-import { carryOverDeliveries } from '../domain/notifications/deliveryRecords';
 import { MAX_SUBSCRIPTION_COUNT } from '../domain/subscriptions/subscriptionSchema';
 import type { ClockService } from '../services/ClockService';
 import type { StorageService } from '../services/StorageService';
@@ -92,10 +91,9 @@ export function createActionContext(
     if (getState().storageStatus === 'unreadable' && !preserveUnreadableData(storage)) {
       return reportWriteFailure();
     }
-    const { today, now } = createChangeContext();
-    const nextData = carryOverDeliveries(data, getState().data.scheduledNotifications, now);
+    const { today } = createChangeContext();
     return (
-      commitState({ data: refreshSnapshots(nextData, today), today, storageStatus: 'ok' }) ||
+      commitState({ data: refreshSnapshots(data, today), today, storageStatus: 'ok' }) ||
       reportWriteFailure()
     );
   }

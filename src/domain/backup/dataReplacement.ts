@@ -2,6 +2,7 @@ import { EMPTY_DATA, type StoredData, userDataSchema } from '../data/dataSchema'
 import { removeOrphanedRows } from '../data/tableUpdates';
 import { addDays, toIsoDate } from '../dates/calendar';
 import type { IsoDate, Timestamp } from '../dates/dateSchemas';
+import { skipPriceAlerts } from '../notifications/deliveryRecords';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import type { Backup } from './backupFile';
 
@@ -26,7 +27,7 @@ export function buildRestoredData(backup: Backup, current: StoredData, now: Time
     lastBackupAt: backup.createdAt,
     lastRestoreAt: now,
   };
-  return keepDeviceFields(restoredData, current);
+  return skipPriceAlerts(keepDeviceFields(restoredData, current), now);
 }
 
 /** Returns to `replacedData`, which a restore replaced. Only one restore can be undone. */

@@ -63,22 +63,12 @@ export function applyScheduleUpdate(
   return removeOrphanedRows({ ...data, scheduledNotifications: [...rowsById.values()] });
 }
 
-/**
- * Keeps this device's `currentRows` when `restoredData` replaces its data, and counts the restored
- * price changes as alerted, so that a restore repeats no notification.
- */
-export function carryOverDeliveries(
-  restoredData: StoredData,
-  currentRows: ScheduledNotification[],
-  now: Timestamp,
-): StoredData {
-  const priceAlertRows = restoredData.priceChanges.map((change) => ({
+/** Counts every price change in `data` as alerted, as a restored one must be. */
+export function skipPriceAlerts(data: StoredData, now: Timestamp): StoredData {
+  const savedRows = data.priceChanges.map((change) => ({
     id: getPriceAlertId(change),
     subscriptionId: null,
     at: now,
   }));
-  return applyScheduleUpdate(restoredData, {
-    removedIds: [],
-    savedRows: [...priceAlertRows, ...currentRows],
-  });
+  return applyScheduleUpdate(data, { removedIds: [], savedRows });
 }
