@@ -21,7 +21,7 @@ export const MAX_NOTIFICATION_COUNT = 48;
 
 const HORIZON_DAY_COUNT = 365;
 
-export interface PlannedNotification {
+interface PlannedNotification {
   id: string;
   topic: NotificationTopic;
 }

@@ -20,7 +20,7 @@ import { calculateMonthlyTotal } from '../subscriptions/totals';
 
 const MAX_CHARGE_COUNT = 3;
 
-export interface UpcomingCharge {
+interface UpcomingCharge {
   record: SubscriptionRecord;
   date: IsoDate;
   /** The same subscription's charge before this one, or null for its first listed charge. */

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../dates/dateSchemas';
 import type { Settings } from '../settings/settingsSchema';
 
-export interface WidgetCharge {
+interface WidgetCharge {
   name: string;
   dateText: string;
   amountText: string;

@@ -4,9 +4,9 @@ import {
 } from '../../domain/notifications/deliveryRecords';
 import type { ActionContext } from '../actionContext';
 
-export function createNotificationActions({ writeData }: ActionContext) {
+export function createNotificationActions({ writeDataSilently }: ActionContext) {
   return {
     updateScheduledNotifications: (update: ScheduleUpdate): boolean =>
-      writeData((data) => applyScheduleUpdate(data, update)),
+      writeDataSilently((data) => applyScheduleUpdate(data, update)),
   };
 }

@@ -36,7 +36,7 @@ export function buildNotificationLabels({ t }: Localization): NotificationLabels
 }
 
 /** Contains no name or amount. */
-export function buildGenericText(kind: NotificationKind, { t }: Localization): NotificationText {
+function buildGenericText(kind: NotificationKind, { t }: Localization): NotificationText {
   return {
     title: t(`notifications.generic.${kind}.title`),
     body: t(`notifications.generic.${kind}.body`),
