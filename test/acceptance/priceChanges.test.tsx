@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { serializeBackup } from '../../src/domain/backup/backupFile';
+import { buildStoredData } from '../builders';
 import { buildCatalogUpdate, buildRecordForPlan } from '../fixtureCatalog';
-import { pressControl } from '../lockActions';
+import { pressControl, pressSetting } from '../lockActions';
 import { reopenApp } from '../plusActions';
 import { actOnDevice, createTestServices, renderApp } from '../renderApp';
 
@@ -99,6 +101,27 @@ describe('prices', () => {
     await renderAfterUpdate({ catalog });
 
     expect(screen.getByRole('button', { name: /^Streamly, .*¥1,200/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a restored backup', () => {
+  /** Restores a ¥1,200 subscription into an app whose catalog, at version 2, lists ¥1,500. */
+  async function restoreBackup(catalogVersion: number) {
+    const app = await renderApp({ catalog: PRICE_RISE });
+    const subscriptions = [buildRecordForPlan(PLAN_ID)];
+    const data = buildStoredData({ subscriptions, settings: { catalogVersion } });
+    app.services.files.setPickedFile(serializeBackup(data, '2027-01-05T03:00:00.000Z'));
+    await pressSetting(app, 'button', /^Restore from a backup/);
+    await pressControl(app, 'button', /^(Replace and restore|Restore)$/);
+    return app.readStoredData();
+  }
+
+  test('from an older catalog takes the current prices', async () => {
+    expect((await restoreBackup(1)).subscriptions).toMatchObject([{ priceYen: 1500 }]);
+  });
+
+  test('from a newer catalog keeps its prices', async () => {
+    expect((await restoreBackup(3)).subscriptions).toMatchObject([{ priceYen: 1200 }]);
   });
 });
 

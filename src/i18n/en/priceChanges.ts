@@ -5,5 +5,5 @@ export const priceChanges = {
   historyTitle: 'Price history',
   customPriceNote: 'These are official prices. The price you pay was left as it is.',
   offerTitle: 'Hear about it next time',
-  offerMessage: 'Get an alert when this price changes',
+  offerMessage: 'Get an alert when it changes',
 } as const;

@@ -5,10 +5,10 @@ export const ads: Translation<typeof en> = {
   label: '広告',
   action: 'Plusを見る',
   messages: {
-    budget: '予算に合わせてサブスクを整理',
+    budget: 'サブスクを予算内に整理',
     priceAlerts: '値上げを通知でお知らせ',
-    cancelReminder: '前日の通知で解約忘れを防止',
+    cancelReminder: '通知で解約忘れを防止',
     noAds: '買い切りで広告を非表示に',
-    appearance: 'アイコンとカラーを着せ替え',
+    appearance: 'アイコンと色を着せ替え',
   },
 };

@@ -41,6 +41,7 @@ export function PriceHistorySection({ subscription }: { subscription: Subscripti
             titleVariant="rowLabel"
             subtitle={t('priceChanges.offerMessage')}
             value={<Tag label={t('common.plus')} />}
+            accessibilityLabel={`${t('priceChanges.offerTitle')}, ${t('priceChanges.offerMessage')}, ${t('common.plus')}`}
             onPress={() => navigation.navigate('Paywall', { feature: 'priceAlerts' })}
           />
         )}
