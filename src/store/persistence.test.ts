@@ -97,6 +97,29 @@ describe('unreadable data with a last good copy', () => {
   });
 });
 
+describe('data that the storage has discarded', () => {
+  test('is recovered from the last good copy', () => {
+    const services = createCorruptServices({ hasLastGoodCopy: true });
+    services.storage.remove('data');
+
+    expect(createAppStore(services).getState()).toMatchObject({
+      storageStatus: 'recovered',
+      data: { subscriptions: [record] },
+    });
+  });
+
+  test('leaves a corrupt last good copy to export', () => {
+    const services = createCorruptServices();
+    services.storage.remove('data');
+    services.storage.setString('lastGoodData', '{copy');
+    const { actions } = createAppStore(services);
+
+    actions.startEmpty();
+
+    expect(actions.readUnreadableData()).toBe('{copy');
+  });
+});
+
 describe('unreadable data without a last good copy', () => {
   test('refuses changes', () => {
     const services = createCorruptServices();
