@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '../src/domain/backup/backupFile';
 import { buildStoredData } from './builders';
+import { pressButton } from './formActions';
 import { advanceTimers, type renderApp } from './renderApp';
 
 type TestApp = Awaited<ReturnType<typeof renderApp>>;
@@ -14,8 +15,7 @@ export function buildBackupText(data: Parameters<typeof buildStoredData>[0] = {}
 /** Presses the buttons in order, and lets the app settle after each. */
 export async function pressButtons(app: TestApp, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await advanceTimers();
+    await pressButton(app.user, name);
   }
 }
 

@@ -2,9 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '../services/useServices';
 import { useAppActions } from '../store/useAppStore';
-
-/** Keeps the validation of all stored data out of the first frames. */
-const LAUNCH_DELAY_MS = 500;
+import { runAfterFrame } from './runAfterFrame';
 
 /** Updates the stored copies after launch and in the background, and deletes old exports. */
 export function useStorageSync(): void {
@@ -21,14 +19,14 @@ export function useStorageSync(): void {
       saveLastGoodCopy();
       removeExpiredUndoCopy();
     }
-    const timer = setTimeout(syncCopies, LAUNCH_DELAY_MS);
+    const cancelLaunchSync = runAfterFrame(syncCopies);
     const unsubscribe = appState.onChange((state) => {
       if (state === 'background') {
         syncCopies();
       }
     });
     return () => {
-      clearTimeout(timer);
+      cancelLaunchSync();
       unsubscribe();
     };
   }, [appState, saveLastGoodCopy, removeExpiredUndoCopy]);

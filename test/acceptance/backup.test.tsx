@@ -133,6 +133,24 @@ describe('deleting all data', () => {
     expect(screen.getByText('Pay only for what you really use')).toBeOnTheScreen();
   });
 
+  test('cancels the pending notifications', async () => {
+    const app = await renderSettings();
+    expect(app.services.notifications.getPending()).not.toEqual([]);
+
+    await pressButtons(app, 'Delete all data', 'Delete everything');
+
+    expect(app.services.notifications.getPending()).toEqual([]);
+  });
+
+  test('clears the widget', async () => {
+    const app = await renderSettings();
+    expect(JSON.stringify(app.services.widget.getTimeline())).toContain('Climbing gym');
+
+    await pressButtons(app, 'Delete all data', 'Delete everything');
+
+    expect(JSON.stringify(app.services.widget.getTimeline())).not.toContain('Climbing gym');
+  });
+
   test('deletes the temporary copy of an export', async () => {
     const app = await renderSettings();
     await pressButtons(app, 'Delete all data', 'Back up first', 'Share');

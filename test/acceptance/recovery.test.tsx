@@ -102,6 +102,18 @@ describe('a failed write', () => {
     expect(screen.getByRole('heading', { name: 'Couldn’t save' })).toBeOnTheScreen();
   });
 
+  test('by a sync does not open the dialog again on each foreground', async () => {
+    const app = await renderApp({ data: { subscriptions, lastChangeMonth: '2026-12' } });
+    app.services.storage.setFailing(true);
+    await app.setNow('2027-02-01T10:00');
+    await pressButtons(app, 'OK');
+
+    await app.enterBackground();
+    await app.enterForeground();
+
+    expect(screen.queryByRole('button', { name: 'OK' })).not.toBeOnTheScreen();
+  });
+
   test('is reported in a toast when it repeats on the same day', async () => {
     const app = await failFirstWrite();
     await pressButtons(app, 'OK');

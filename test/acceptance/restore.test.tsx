@@ -33,7 +33,7 @@ test('subscriptions and history return after a backup, a deletion and a restore'
     monthlySnapshots: [{ month: '2026-12', totalYen: 2000 }],
   };
   const app = await renderSettings(tables);
-  await pressButtons(app, /^Back up/, 'Share', 'Delete all data', 'Delete everything');
+  await pressButtons(app, /^Back up/, 'Share', 'Delete all data', 'Delete everything', 'OK');
   expect(app.readStoredData().subscriptions).toEqual([]);
 
   await pickBackup(app, app.services.files.getExportedFiles()[0].text);
@@ -123,6 +123,14 @@ test('a restore from onboarding opens Home, which offers notifications', async (
 
   expect(screen.getByText('Tea box')).toBeOnTheScreen();
   expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
+});
+
+test('a restore rebuilds the notifications', async () => {
+  const app = await restoreFromSettings();
+
+  const pendingText = JSON.stringify(app.services.notifications.getPending());
+  expect(pendingText).toContain('Tea box');
+  expect(pendingText).not.toContain('Climbing gym');
 });
 
 test('a backup edited to plus: true grants nothing', async () => {

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/primitives/ListRow';
 import { Text } from '../../components/primitives/Text';
 import { ServiceLogo } from '../../components/subscriptions/ServiceLogo';
 import type { Backup } from '../../domain/backup/backupFile';
+import { getSubscriptionState } from '../../domain/subscriptions/resolveSubscription';
 import { calculateMonthlyTotal } from '../../domain/subscriptions/totals';
 import { formatInteger, formatYen } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
@@ -18,8 +19,18 @@ export function BackupContents({ backup }: { backup: Backup }) {
   const { t } = useLocalization();
   const today = useAppStore(selectToday);
   const { subscriptions, reviewEvents, monthlySnapshots } = backup;
+  const cancelledCount = subscriptions.filter(
+    (record) => getSubscriptionState(record, today) === 'cancelled',
+  ).length;
   const rows = [
-    { title: t('backup.contents.subscriptions'), value: formatInteger(subscriptions.length) },
+    {
+      title: t('backup.contents.subscriptions'),
+      subtitle:
+        cancelledCount > 0
+          ? t('backup.contents.cancelled', { cancelledCount: formatInteger(cancelledCount) })
+          : undefined,
+      value: formatInteger(subscriptions.length),
+    },
     {
       title: t('backup.contents.monthlyTotal'),
       value: formatYen(calculateMonthlyTotal(subscriptions, today)),
@@ -38,13 +49,14 @@ export function BackupContents({ backup }: { backup: Backup }) {
         </View>
       )}
       <ListGroup>
-        {rows.map(({ title, value }) => (
+        {rows.map(({ title, subtitle, value }) => (
           <ListRow
             key={title}
             title={title}
             titleVariant="rowLabel"
+            subtitle={subtitle}
             value={<Text variant="rowTitle">{value}</Text>}
-            accessibilityLabel={`${title}, ${value}`}
+            accessibilityLabel={[title, value, subtitle].filter(Boolean).join(', ')}
           />
         ))}
       </ListGroup>

@@ -9,14 +9,14 @@ export function useDeleteAllData(): () => void {
   const { t } = useLocalization();
   const { files } = useServices();
   const { deleteAllData } = useAppActions();
-  const { showDialog, showToast } = useOverlayActions();
+  const { showDialog } = useOverlayActions();
   const openSheet = useFlowStore((state) => state.openSheet);
 
   function deleteDataAndExports() {
     if (deleteAllData()) {
       // A failure is retried at the next launch.
       files.deleteTemporaryFiles().catch(() => undefined);
-      showToast({ message: t('backup.deleteAll.deleted') });
+      showDialog({ title: t('backup.deleteAll.deleted'), actions: [{ label: t('common.ok') }] });
     }
   }
 

@@ -26,7 +26,7 @@ export function RecoveryScreen() {
   }
 
   return (
-    <Screen footer={<RestoreButton />}>
+    <Screen>
       <ScrollContent isCentered>
         <EmptyState
           icon="database-alert-outline"
@@ -34,6 +34,7 @@ export function RecoveryScreen() {
           title={t('recovery.title')}
           message={t('recovery.message')}
         >
+          <RestoreButton />
           <Button
             label={t('backup.export.unreadableData.title')}
             variant="secondary"

@@ -40,6 +40,7 @@ export const backup = {
   },
   contents: {
     subscriptions: 'Subscriptions',
+    cancelled: 'Including {{cancelledCount}} cancelled',
     monthlyTotal: 'Monthly total',
     reviews: 'Reviews',
     months: 'Months of history',

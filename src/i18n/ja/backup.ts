@@ -42,6 +42,7 @@ export const backup: Translation<typeof en> = {
   },
   contents: {
     subscriptions: 'サブスクの件数',
+    cancelled: 'うち解約済み{{cancelledCount}}件',
     monthlyTotal: '月額合計',
     reviews: '見直しの件数',
     months: '履歴の月数',
