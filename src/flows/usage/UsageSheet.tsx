@@ -40,6 +40,7 @@ export function UsageSheet({ subscriptionIds }: { subscriptionIds: string[] }) {
       illustration={<ServiceLogo source={subscription} size={64} />}
       title={t('usage.question', { name: getName(subscription) })}
       message={chargeMessage}
+      stepKey={subscription.id}
       onClose={questions.closeQuestions}
     >
       {usageFrequencySchema.options.map((answer) => (
