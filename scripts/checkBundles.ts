@@ -45,7 +45,8 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   }
   execFileSync(
     path.join('node_modules/hermes-compiler/hermesc', hermescPath),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    // As in both release builds, the debug information goes to a source map and not the bytecode.
+    ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
 }
