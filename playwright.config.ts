@@ -1,24 +1,10 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+import { findChromium } from './scripts/findChromium';
 
 // The production build is served on the port after the dev server's.
 const devServerPort = Number(process.env.E2E_PORT ?? 5290);
 const buildPort = devServerPort + 1;
-
-function findChromium(): string {
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-    .find((candidatePath) => existsSync(candidatePath));
-  if (executablePath === undefined) {
-    throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
-  }
-  return executablePath;
-}
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -29,7 +15,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',

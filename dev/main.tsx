@@ -21,6 +21,8 @@ try {
     const fakes = createPreviewDevice(parameters);
     window.fakes = fakes;
     const services = { ...fakes, catalogClient: createCatalogClient('/catalog') };
+    // The benchmark measures the launch from this mark.
+    performance.mark('appRenderStart');
     createRoot(rootElement).render(<App services={services} />);
   }
 } catch (error) {
