@@ -9,12 +9,11 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+// `freezeOnBlur` stays off: a quick tab switch can leave a frozen screen on top for good
+// (software-mansion/react-native-screens#4518).
 export function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Review" component={ReviewScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
