@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Section } from '../../components/layout/Section';
 import { TextField } from '../../components/primitives/TextField';
+import { useRevealOnFocus } from '../../components/subscriptionForm/FormScrollView';
 import { MAX_NOTE_LENGTH, noteSchema } from '../../domain/input/fieldSchemas';
 import type { Subscription } from '../../domain/subscriptions/subscriptionSchema';
 import { useLocalization } from '../../i18n/localization';
@@ -12,6 +14,7 @@ export function NoteSection({ subscription }: { subscription: Subscription }) {
   const { t } = useLocalization();
   const { setNote } = useAppActions();
   const [text, setText] = useState(subscription.note);
+  const { containerRef, focusProps } = useRevealOnFocus();
   const isValid = noteSchema.safeParse(text).success;
 
   function changeText(newText: string) {
@@ -22,15 +25,18 @@ export function NoteSection({ subscription }: { subscription: Subscription }) {
   }
 
   return (
-    <Section title={t('detail.note')}>
-      <TextField
-        label={t('detail.note')}
-        placeholder={t('detail.notePlaceholder')}
-        multiline
-        value={text}
-        onChangeText={changeText}
-        error={isValid ? undefined : t('detail.noteTooLong', { maxLength: MAX_NOTE_LENGTH })}
-      />
-    </Section>
+    <View ref={containerRef} collapsable={false}>
+      <Section title={t('detail.note')}>
+        <TextField
+          {...focusProps}
+          label={t('detail.note')}
+          placeholder={t('detail.notePlaceholder')}
+          multiline
+          value={text}
+          onChangeText={changeText}
+          error={isValid ? undefined : t('detail.noteTooLong', { maxLength: MAX_NOTE_LENGTH })}
+        />
+      </Section>
+    </View>
   );
 }

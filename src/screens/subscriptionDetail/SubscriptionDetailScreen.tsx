@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Card } from '../../components/primitives/Card';
 import { IconBadge } from '../../components/primitives/IconBadge';
 import { IconButton } from '../../components/primitives/IconButton';
 import { SwitchRow } from '../../components/primitives/SwitchRow';
+import { FormScrollView } from '../../components/subscriptionForm/FormScrollView';
 import { isTrial } from '../../domain/subscriptions/trials';
 import { TrialNotice } from '../../flows/trial/TrialNotice';
 import { useLocalization } from '../../i18n/localization';
@@ -56,7 +56,7 @@ export function SubscriptionDetailScreen({
 
   return (
     <Screen header={<ScreenHeader actions={editButton} />}>
-      <ScrollContent>
+      <FormScrollView>
         <SummaryCard subscription={subscription} />
         {isTrial(subscription) && <TrialNotice trial={subscription} />}
         <UsageSection subscription={subscription} />
@@ -76,7 +76,7 @@ export function SubscriptionDetailScreen({
         <CancellationActions subscription={subscription} />
         <NoteSection subscription={subscription} />
         <DeleteButton subscription={subscription} />
-      </ScrollContent>
+      </FormScrollView>
     </Screen>
   );
 }
