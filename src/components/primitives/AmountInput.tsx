@@ -2,10 +2,10 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createUseStyles } from '../../theme/createUseStyles';
-import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { Text } from './Text';
 import { useAmountStyle } from './useAmountStyle';
+import { useInputColors } from './useInputColors';
 
 interface AmountInputProps extends Pick<
   TextInputProps,
@@ -19,7 +19,7 @@ interface AmountInputProps extends Pick<
 
 /** The large yen input of a hero card. */
 export function AmountInput({ label, ...inputProps }: AmountInputProps) {
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const styles = useStyles();
   const sizeStyle = useAmountStyle(`¥ ${inputProps.value}`);
   return (
@@ -34,8 +34,7 @@ export function AmountInput({ label, ...inputProps }: AmountInputProps) {
         inputMode="numeric"
         returnKeyType="done"
         allowFontScaling={false}
-        placeholderTextColor={colors.muted}
-        selectionColor={colors.primary}
+        {...inputColors}
         style={[styles.input, sizeStyle]}
       />
     </View>

@@ -2,11 +2,11 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createUseStyles } from '../../theme/createUseStyles';
-import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { useFieldStyles } from './useFieldStyles';
+import { useInputColors } from './useInputColors';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** For screen readers. A `Section` around the field shows the visible label. */
@@ -19,7 +19,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField(props: TextFieldProps) {
   const { label, error, icon, trailing, onFocus, onBlur, ...inputProps } = props;
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -38,8 +38,7 @@ export function TextField(props: TextFieldProps) {
           {...inputProps}
           aria-label={label}
           allowFontScaling={false}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.primary}
+          {...inputColors}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
