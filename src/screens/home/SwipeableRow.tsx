@@ -1,16 +1,19 @@
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable as NativePressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { Card } from '../../components/primitives/Card';
 import { Icon, type IconName } from '../../components/primitives/Icon';
 import { ListRow, type ListRowProps } from '../../components/primitives/ListRow';
 import { Pressable } from '../../components/primitives/Pressable';
 import { Text } from '../../components/primitives/Text';
 import { createUseStyles } from '../../theme/createUseStyles';
-import { radius, spacing } from '../../theme/tokens';
+import { ANIMATION_DURATION_MS, radius, spacing } from '../../theme/tokens';
+import { useSwipeGesture } from './useSwipeGesture';
 
-const ACTION_WIDTH = 72;
+const ACTION_WIDTH = 66;
+const ACTION_GAP = 6;
+const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
+const EXITING = FadeOut.duration(ANIMATION_DURATION_MS);
 
 export interface SwipeAction {
   name: string;
@@ -28,8 +31,9 @@ interface SwipeableRowProps extends ListRowProps {
 
 export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProps) {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const { gesture, slideStyle, isSwiped, closeRow } = useSwipeGesture(
+    actions.length * (ACTION_WIDTH + ACTION_GAP),
+  );
 
   function renderAction({ name, label, icon, isDestructive, run }: SwipeAction) {
     return (
@@ -38,7 +42,7 @@ export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProp
         label={label}
         style={[styles.action, isDestructive && styles.destructive]}
         onPress={() => {
-          swipeableRef.current?.close();
+          closeRow();
           run();
         }}
       >
@@ -51,42 +55,52 @@ export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProp
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-      renderRightActions={() => (
-        <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-          {isSwiped && actions.map(renderAction)}
-        </View>
-      )}
-    >
-      <Card isPadded={false}>
-        <ListRow
-          {...rowProps}
-          // The release that ends a swipe also counts as a press.
-          onPress={() => {
-            if (!isSwiped) {
-              onPress();
+    <View style={styles.container}>
+      {isSwiped && <View style={styles.actions}>{actions.map(renderAction)}</View>}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View entering={ENTERING} exiting={EXITING} style={[styles.card, slideStyle]}>
+          <ListRow
+            {...rowProps}
+            onPress={onPress}
+            isDisabled={isSwiped}
+            accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions.find(({ name }) => name === nativeEvent.actionName)?.run()
             }
-          }}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-          }
-        />
-      </Card>
-    </Swipeable>
+          />
+          {/* A tap on the open row closes it. */}
+          {isSwiped && (
+            <NativePressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  container: { marginBottom: spacing.sm, borderRadius: radius.card },
-  actions: { flexDirection: 'row', gap: spacing.xs + 2, paddingLeft: spacing.xs + 2 },
+  container: { marginBottom: spacing.sm, borderRadius: radius.card, overflow: 'hidden' },
+  card: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  actions: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: ACTION_GAP,
+  },
   action: {
-    flex: 1,
+    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
