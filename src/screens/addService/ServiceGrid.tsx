@@ -84,7 +84,7 @@ export const ServiceGrid = memo(function ServiceGrid(props: ServiceGridProps) {
       }
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={contentStyle}

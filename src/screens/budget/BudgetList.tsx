@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { useScrollContentStyle } from '../../components/layout/contentColumn';
@@ -27,9 +27,11 @@ interface BudgetListProps {
 export function BudgetList({ header, result }: BudgetListProps) {
   const contentStyle = useScrollContentStyle();
   const subscriptions = useAppStore(selectBudgetSubscriptions);
+  // The rows render at a lower priority than the input and the total above them.
+  const deferredResult = useDeferredValue(result);
   const rows = useMemo(
-    () => buildBudgetRows(listBudgetEntries(subscriptions, result)),
-    [subscriptions, result],
+    () => buildBudgetRows(listBudgetEntries(subscriptions, deferredResult)),
+    [subscriptions, deferredResult],
   );
 
   return (
@@ -39,6 +41,7 @@ export function BudgetList({ header, result }: BudgetListProps) {
       ListHeaderComponent={header}
       ListFooterComponent={ScopeNote}
       initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -72,7 +75,7 @@ function BudgetSectionHeader({ section }: { section: BudgetSection }) {
 }
 
 /** Explains why the budget's total differs from Home's, if it does. */
-function ScopeNote() {
+const ScopeNote = memo(function ScopeNote() {
   const { t } = useLocalization();
   const states = useAppStore(selectListedSubscriptions).map(({ state }) => state);
   const notes = [
@@ -84,7 +87,7 @@ function ScopeNote() {
       {notes.filter(Boolean).join('\n')}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sectionHeader: { marginTop: spacing.sm },

@@ -14,7 +14,7 @@ import type { CalendarState } from './useCalendar';
 import { useRevealListStart } from './useRevealListStart';
 
 /** The grid leaves room for about three rows on a phone's first screen. */
-const INITIAL_ITEM_COUNT = 6;
+const INITIAL_ITEM_COUNT = 4;
 
 interface ChargeSection extends SectionHeaderProps {
   key: string;

@@ -1,14 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { useScrollContentStyle } from '../../components/layout/contentColumn';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import {
-  getShareCount,
-  isSuggestionSelected,
-  type SuggestionSelection,
-} from '../../domain/suggestions/suggestionSelection';
+import { getShareCount, isSuggestionSelected } from '../../domain/suggestions/suggestionSelection';
 import { useLocalization } from '../../i18n/localization';
 import {
   selectHiddenSuggestions,
@@ -17,18 +13,26 @@ import {
 import { useAppStore } from '../../store/useAppStore';
 import { HiddenSuggestionRow, HiddenSuggestionsHeader } from './HiddenSuggestions';
 import { buildReviewRows, type ReviewRow } from './reviewRows';
+import { ReviewSummary } from './ReviewSummary';
+import { useSelectionContext } from './selectionContext';
 import { SuggestionCard, type SuggestionCardProps } from './SuggestionCard';
 
-/** In screen heights. A tick visits every mounted row, so few are kept mounted. */
-const WINDOW_SIZE = 7;
+/** A group's header and the cards that fit below the summary on a large phone. */
+const INITIAL_ROW_COUNT = 5;
 
-interface ReviewListProps {
-  header: ReactElement;
-  selection: SuggestionSelection;
-  onToggle: SuggestionCardProps['onToggle'];
+function SelectableCard({ suggestion }: Pick<SuggestionCardProps, 'suggestion'>) {
+  const { selection, toggleSelection } = useSelectionContext();
+  return (
+    <SuggestionCard
+      suggestion={suggestion}
+      isSelected={isSuggestionSelected(selection, suggestion)}
+      shareCount={getShareCount(selection, suggestion)}
+      onToggle={toggleSelection}
+    />
+  );
 }
 
-export function ReviewList({ header, selection, onToggle }: ReviewListProps) {
+export const ReviewList = memo(function ReviewList() {
   const { t } = useLocalization();
   const contentStyle = useScrollContentStyle();
   const groups = useAppStore(selectSuggestionGroups);
@@ -47,14 +51,7 @@ export function ReviewList({ header, selection, onToggle }: ReviewListProps) {
       case 'groupHeader':
         return <SectionHeader title={t(`review.group.${row.type}`)} />;
       case 'suggestion':
-        return (
-          <SuggestionCard
-            suggestion={row.suggestion}
-            isSelected={isSuggestionSelected(selection, row.suggestion)}
-            shareCount={getShareCount(selection, row.suggestion)}
-            onToggle={onToggle}
-          />
-        );
+        return <SelectableCard suggestion={row.suggestion} />;
       case 'hiddenHeader':
         return (
           <HiddenSuggestionsHeader
@@ -73,9 +70,11 @@ export function ReviewList({ header, selection, onToggle }: ReviewListProps) {
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      ListHeaderComponent={header}
-      windowSize={WINDOW_SIZE}
+      ListHeaderComponent={ReviewSummary}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={INITIAL_ROW_COUNT}
+      windowSize={5}
       contentContainerStyle={contentStyle}
     />
   );
-}
+});

@@ -5,14 +5,14 @@ import { Chip } from '../../components/primitives/Chip';
 import { useLocalization } from '../../i18n/localization';
 import { ApplyBar } from './ApplyBar';
 import { ReviewList } from './ReviewList';
-import { ReviewSummary } from './ReviewSummary';
+import { SelectionContext } from './selectionContext';
 import { useReviewSelection } from './useReviewSelection';
 
 export function ReviewScreen() {
   const navigation = useNavigation();
   const { t } = useLocalization();
-  const { selection, changeCount, projection, toggleSelection, applySelection } =
-    useReviewSelection();
+  const reviewSelection = useReviewSelection();
+  const { changeCount, projection, applySelection } = reviewSelection;
 
   return (
     <TabScreen
@@ -30,11 +30,9 @@ export function ReviewScreen() {
         )
       }
     >
-      <ReviewList
-        header={<ReviewSummary projection={projection} />}
-        selection={selection}
-        onToggle={toggleSelection}
-      />
+      <SelectionContext value={reviewSelection}>
+        <ReviewList />
+      </SelectionContext>
     </TabScreen>
   );
 }

@@ -5,7 +5,6 @@ import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Tag } from '../../components/primitives/Tag';
 import { TotalChangeCard } from '../../components/suggestions/TotalChangeCard';
-import type { Projection } from '../../domain/suggestions/reviewChanges';
 import { formatYen } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
 import {
@@ -21,9 +20,11 @@ import { selectCheckInQueue } from '../../store/selectors/usageSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { spacing } from '../../theme/tokens';
 import { CheckInCard } from './CheckInCard';
+import { useSelectionContext } from './selectionContext';
 
 /** Everything above the suggestions: the total, the check-in and the empty states. */
-export function ReviewSummary({ projection }: { projection: Projection }) {
+export function ReviewSummary() {
+  const { projection } = useSelectionContext();
   const { t } = useLocalization();
   const hasSubscriptions = useAppStore((state) => selectListedSubscriptions(state).length > 0);
   const hasSuggestions = useAppStore((state) => selectSuggestionCount(state) > 0);
