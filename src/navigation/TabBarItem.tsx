@@ -44,13 +44,13 @@ export function TabBarItem({ name, isSelected, suggestionCount, onPress }: TabBa
         <Icon name={ICONS[name][isSelected ? 'selected' : 'unselected']} size={22} color={color} />
         {hasBadge && (
           <View style={styles.badge}>
-            <Text variant="gridCaption" color="onFill" style={styles.bold}>
+            <Text variant="tabLabel" color="onFill" style={styles.bold}>
               {suggestionCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : suggestionCount}
             </Text>
           </View>
         )}
       </View>
-      <Text variant="gridCaption" color={color} style={isSelected && styles.bold}>
+      <Text variant="tabLabel" color={color} style={isSelected && styles.bold}>
         {title}
       </Text>
     </Pressable>

@@ -28,6 +28,8 @@ const TYPE_SCALE = {
   /** Text in a fixed grid: day numbers, chart values. */
   gridCell: { size: 14, lineHeight: 18, weight: '600', maxScale: 1.4 },
   gridCaption: { size: 11, lineHeight: 14, weight: '500', maxScale: 1.2 },
+  /** As in the system's own tab bars, the labels keep their size. */
+  tabLabel: { size: 11, lineHeight: 14, weight: '500', maxScale: 1 },
 } satisfies Record<string, TypeSpecification>;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
