@@ -9,12 +9,16 @@ function Widget({ content, size }: { content: WidgetContent; size: 'small' | 'me
   }
   const { title, totalText, difference, charges } = content;
   const [nextCharge] = charges;
+  // As on a phone, the total shrinks to fit. A bold digit is about two thirds of the font size wide.
+  const totalStyle = { fontSize: `min(28px, ${150 / totalText.length}cqi)` };
 
   return (
     <div className={`widget widget-${size}`} role="img" aria-label={content.accessibilityLabel}>
       <div className="widget-summary">
         <small className="widget-title">{title}</small>
-        <b className="widget-total">{totalText}</b>
+        <b className="widget-total" style={totalStyle}>
+          {totalText}
+        </b>
         {difference && (
           <b className="widget-difference" data-direction={difference.direction}>
             {difference.text}
@@ -24,9 +28,10 @@ function Widget({ content, size }: { content: WidgetContent; size: 'small' | 'me
           {size === 'small' ? content.nextChargeLabel : content.footerText}
         </small>
         {size === 'small' && nextCharge && (
-          <b>
-            {nextCharge.name} {nextCharge.amountText}
-          </b>
+          <div className="widget-next-charge">
+            <b>{nextCharge.name}</b>
+            <b>{nextCharge.amountText}</b>
+          </div>
         )}
       </div>
       {size === 'medium' && (

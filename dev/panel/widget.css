@@ -48,7 +48,7 @@
   flex-direction: column;
   align-items: start;
   gap: 2px;
-  min-width: 0;
+  container-type: inline-size;
 }
 
 .widget-title {
@@ -58,7 +58,6 @@
 }
 
 .widget-total {
-  font-size: 28px;
   letter-spacing: -0.03em;
 }
 
@@ -79,6 +78,12 @@
 
 .widget-footer {
   margin-top: auto;
+}
+
+.widget-next-charge {
+  display: grid;
+  grid-template-columns: minmax(0, auto) max-content;
+  gap: 4px;
 }
 
 .widget-charges {

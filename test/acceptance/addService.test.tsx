@@ -55,7 +55,7 @@ test('restores the grid when the search is cleared', async () => {
   expect(listVisibleServices()).toHaveLength(4);
 });
 
-test.each(['Add it by hand', 'Not listed'])(
+test.each(['Add it manually', 'Not listed'])(
   'prefills the manual name with the query after "%s"',
   async (buttonName) => {
     const { user } = await renderAddService();

@@ -46,7 +46,7 @@ describe('the chart', () => {
     await openHistory({ monthlySnapshots });
 
     expect(screen.getByRole('radio', { name: 'January 2027, ¥1,000' })).toBeChecked();
-    expect(screen.getByText('¥700 less than Dec')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Down ¥700 from December')).toBeOnTheScreen();
   });
 
   test("pressing a bar shows that month's total and change", async () => {
@@ -55,7 +55,7 @@ describe('the chart', () => {
     await user.press(screen.getByRole('radio', { name: 'December 2026, ¥1,700' }));
 
     expect(screen.getByText('¥1,700')).toBeOnTheScreen();
-    expect(screen.getByText('¥500 more than Nov')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Up ¥500 from November')).toBeOnTheScreen();
   });
 
   test('the Previous month button stops at the first month', async () => {

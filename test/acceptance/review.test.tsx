@@ -55,6 +55,13 @@ describe('suggestion cards', () => {
 
     expect(querySuggestion(/Lower tier for light use, Basic, ¥800 a month/)).toBeOnTheScreen();
   });
+
+  test('a lower tier of a cloud service asks the user to check that their files fit', async () => {
+    const subscriptions = [{ ...streamly, category: 'cloud' }];
+    await renderReviewTab({ data: { ...lightStreamlyUse, subscriptions } });
+
+    expect(querySuggestion(/¥800 a month\. Check that your files fit first/)).toBeOnTheScreen();
+  });
 });
 
 describe('selection', () => {

@@ -147,6 +147,6 @@ describe('About', () => {
 
     await pressControl('link', /^Simple Icons/);
 
-    expect(screen.getByText(/^That page couldn’t be opened/)).toBeOnTheScreen();
+    expect(screen.getByText('The link couldn’t be opened on this phone')).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { CatalogLogo } from './CatalogLogo';
+import { preventWordBreaks } from './preventWordBreaks';
 
 const MIN_COLUMN_WIDTH = 84;
 
@@ -37,8 +38,8 @@ const ServiceTile = memo(function ServiceTile({ service, onSelect }: ServiceTile
   return (
     <Pressable label={name} onPress={() => onSelect(service.id)} style={styles.tile}>
       <CatalogLogo service={service} size={60} />
-      <Text variant="caption" isCentered numberOfLines={2} style={styles.name}>
-        {name}
+      <Text variant="caption" isCentered style={styles.name}>
+        {preventWordBreaks(name)}
       </Text>
     </Pressable>
   );
@@ -65,7 +66,7 @@ const useStyles = createUseStyles((theme) => ({
     width: theme.contentWidth / getColumnCount(theme),
     alignItems: 'center',
     gap: spacing.xs + 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     paddingBottom: spacing.md,
   },
   name: { alignSelf: 'stretch', fontWeight: '500' },

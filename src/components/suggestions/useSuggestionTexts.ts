@@ -54,6 +54,9 @@ export function useSuggestionTexts(
 
   const action = t('review.action.switch', { plan: getLocalizedName(targetPlan, language) });
   const planTerms = formatPlanTerms(targetPlan);
+  if (suggestion.reason === 'lowerTier' && subscription.category === 'cloud') {
+    return { name, reason, action, terms: t('review.terms.lessStorage', { terms: planTerms }) };
+  }
   if (suggestion.type !== 'family') {
     return { name, reason, action, terms: planTerms };
   }

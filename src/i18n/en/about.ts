@@ -43,5 +43,4 @@ export const about = {
     arcticonsLicense: 'The licence of Arcticons, and of our changed versions.',
     materialDesignIcons: 'Interface icons by Pictogrammers. Apache License 2.0.',
   },
-  linkFailed: 'That page couldn’t be opened. Check that this phone has a browser.',
 } as const;

@@ -6,5 +6,5 @@ export const addService = {
   notListed: 'Not listed',
   noResultsTitle: 'No match',
   noResultsMessage: '“{{query}}” isn’t in our list yet.',
-  addManually: 'Add it by hand',
+  addManually: 'Add it manually',
 } as const;

@@ -14,7 +14,7 @@ export const cancellation = {
   },
   openFailed: {
     title: 'The page didn’t open',
-    message: 'The cancellation link for {{name}} could not be opened on this phone.',
+    message: 'The cancellation link for {{name}} couldn’t be opened on this phone.',
   },
   mark: {
     title: 'Mark {{name}} as cancelled',
@@ -41,5 +41,5 @@ export const cancellation = {
   stop: 'Stop here',
   marked: '{{name}} marked as cancelled',
   markedAhead: '{{name}} ends on {{date}}',
-  linkFailed: 'The link could not be opened on this phone',
+  linkFailed: 'The link couldn’t be opened on this phone',
 } as const;

@@ -17,6 +17,12 @@ export const common = {
   inDays: 'in {{dayCount}} days',
   perCycle: { month: '/ month', year: '/ year' },
   pricePerCycle: { month: '{{price}} a month', year: '{{price}} a year' },
+  difference: {
+    up: 'Up {{amount}} from {{month}}',
+    down: 'Down {{amount}} from {{month}}',
+    none: 'No change from {{month}}',
+    from: 'from {{month}}',
+  },
   cycle: { month: 'Monthly', year: 'Yearly' },
   state: { trial: 'Free trial', active: 'Active', cancelling: 'Ending', cancelled: 'Cancelled' },
   status: { student: 'Student', worker: 'Working adult' },

@@ -11,7 +11,7 @@ export const detail = {
   noAnswers: 'No answers yet. Sentei asks 3 days before each charge.',
   shortUsage: { weekly: 'Weekly', few: 'A few times', none: 'Never' },
   keepTitle: 'Keep',
-  keepMessage: 'A budget never drops it',
+  keepMessage: 'Stays in any budget',
   note: 'Note',
   notePlaceholder: 'Which account, which card, who shares it',
   noteTooLong: 'Not saved yet: shorten it to {{maxLength}} characters.',
@@ -19,11 +19,10 @@ export const detail = {
   markCancelled: 'Mark cancelled',
   changeCancelDate: 'Change the date',
   resume: 'Resume',
-  resumed: 'Resumed {{name}}',
+  resumed: '{{name}} resumed',
   deleteTitle: 'Delete {{name}}?',
-  deleteMessage:
-    'This removes it and its answers from Sentei. It does not cancel the subscription.',
+  deleteMessage: 'This removes it and its answers from Sentei. It doesn’t cancel the subscription.',
   deleteCancelledMessage: 'This removes it and its answers from Sentei. Your history stays.',
   keepSubscription: 'Don’t delete',
-  deleted: 'Deleted {{name}}',
+  deleted: '{{name}} deleted',
 } as const;

@@ -29,6 +29,7 @@ export const review = {
     month: '{{plan}}, {{price}} a month',
     year: '{{plan}}, {{price}} upfront for a year',
     share: '{{terms}}. {{amount}} a month each for {{shareCount}} people',
+    lessStorage: '{{terms}}. Check that your files fit first',
     nextCharge: 'Next charge {{price}} on {{date}}',
   },
   action: { switch: 'Switch to {{plan}}', cancel: 'Cancel {{name}}' },

@@ -1,5 +1,5 @@
 export const subscriptionForm = {
-  manualTitle: 'Add by hand',
+  manualTitle: 'Add manually',
   editTitle: 'Edit subscription',
   price: 'Price',
   priceHint: { month: 'What you pay each month', year: 'What you pay each year' },

@@ -46,5 +46,4 @@ export const about: Translation<typeof en> = {
     arcticonsLicense: 'Arcticonsと、その改変版のライセンスです。',
     materialDesignIcons: '画面のアイコン。作者はPictogrammers、Apache License 2.0。',
   },
-  linkFailed: 'ページを開けませんでした。ブラウザが使えるかご確認ください。',
 };

@@ -11,8 +11,8 @@ export const cancellation: Translation<typeof en> = {
     message: '「はい」を選ぶまで、リストは変わりません。',
   },
   noPage: {
-    title: '{{name}}の解約ページは未登録です',
-    message: 'URLを登録するか、サービス側で直接手続きしてください。',
+    title: '{{name}}の\n解約ページは未登録です',
+    message: 'URLを登録するか、\nサービス側で直接解約してください。',
   },
   openFailed: {
     title: 'ページを開けませんでした',
@@ -20,12 +20,12 @@ export const cancellation: Translation<typeof en> = {
   },
   mark: {
     title: '{{name}}の解約を記録',
-    message: 'Senteiでは解約の手続きはできません。サービス側でも必ず解約してください。',
+    message: 'Senteiでは解約の手続きはできません。\nサービス側でも必ず解約してください。',
   },
   date: {
     label: '解約日',
     today: '今日（{{date}}）',
-    beforeCharge: '次の請求日の前日（{{date}}）',
+    beforeCharge: '次回請求の前日（{{date}}）',
     picked: '日付を選ぶ',
     aheadNote: '{{date}}までは「解約予定」としてリストに残ります。',
   },
@@ -41,6 +41,6 @@ export const cancellation: Translation<typeof en> = {
   skip: 'スキップ',
   stop: 'ここで終える',
   marked: '{{name}}を解約済みにしました',
-  markedAhead: '{{name}}を{{date}}に解約予定にしました',
+  markedAhead: '{{name}}は{{date}}に解約予定です',
   linkFailed: 'この端末ではリンクを開けませんでした',
 };

@@ -20,11 +20,17 @@ export const common: Translation<typeof en> = {
   inDays: '{{dayCount}}日後',
   perCycle: { month: '/ 月', year: '/ 年' },
   pricePerCycle: { month: '月額{{price}}', year: '年額{{price}}' },
+  difference: {
+    up: '{{month}}より{{amount}}増加',
+    down: '{{month}}より{{amount}}減少',
+    none: '{{month}}と同じ',
+    from: '{{month}}比',
+  },
   cycle: { month: '月払い', year: '年払い' },
   state: { trial: '無料体験中', active: '利用中', cancelling: '解約予定', cancelled: '解約済み' },
   status: { student: '学生', worker: '社会人' },
   usage: { weekly: '週1回以上', few: '月に数回', none: '使っていない' },
-  route: { web: '公式サイト', appstore: 'アプリストア', carrier: 'キャリア', other: 'その他' },
+  route: { web: '公式サイト', appstore: 'ストア', carrier: 'キャリア', other: 'その他' },
   billingProvider: {
     apple: 'App Store',
     google: 'Google Play',

@@ -10,7 +10,7 @@ export const detail: Translation<typeof en> = {
   cancelledOn: '{{date}}に解約しました',
   chargeBeforeEnd: '{{date}}に{{price}}の請求が残っています',
   usageTitle: '利用状況',
-  answerNow: '今すぐ答える',
+  answerNow: '回答する',
   noAnswers: 'まだ回答がありません。請求の3日前におたずねします。',
   shortUsage: { weekly: '週1回以上', few: '月に数回', none: '利用なし' },
   keepTitle: 'キープ',

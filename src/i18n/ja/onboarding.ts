@@ -6,7 +6,7 @@ export const onboarding: Translation<typeof en> = {
   statusTitle: '使うものにだけ、\n払おう。',
   statusMessage:
     'アカウント登録も口座連携も不要です。お得なプランを探すために、ひとつだけ教えてください。',
-  statusLabel: 'あなたの区分',
+  statusLabel: 'ご職業',
   statusHint: { student: '学割プランも探します', worker: 'あとから設定で変更できます' },
   notificationsTitle: '支払いの前に、\nお知らせします。',
   notificationsMessage:

@@ -5,7 +5,7 @@ export const settings: Translation<typeof en> = {
   plusTitle: 'Sentei Plus',
   plusOffer: '買い切りで、ずっと使えます',
   plusOwned: 'ご購入ありがとうございます',
-  status: 'あなたの区分',
+  status: 'ご職業',
   notifications: '通知',
   permissionTitle: '通知がオフになっています',
   permissionMessage: 'お知らせを受け取るには、端末で通知を許可してください。',
@@ -20,7 +20,7 @@ export const settings: Translation<typeof en> = {
     usage: '請求日の3日前',
     trial: '終了日の2日前',
     cancelReminder: '解約予定日の前日',
-    priceRise: '公式の料金が上がったとき',
+    priceRise: '公式料金が上がったとき',
   },
   privacy: 'プライバシー',
   lock: {

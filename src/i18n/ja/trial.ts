@@ -2,7 +2,7 @@ import type { trial as en } from '../en/trial';
 import type { Translation } from '../Translation';
 
 export const trial: Translation<typeof en> = {
-  title: '{{name}}の無料体験は{{date}}に終了します',
+  title: '{{name}}の無料体験は\n{{date}}に終了します',
   cancelBy: 'その後は{{price}}です。{{date}}までに解約すれば料金はかかりません。',
   cancelNow:
     'その後は{{price}}です。今日請求されることがあるため、続けない場合はすぐに解約してください。',

@@ -2,7 +2,7 @@ import type { usage as en } from '../en/usage';
 import type { Translation } from '../Translation';
 
 export const usage: Translation<typeof en> = {
-  question: 'この1か月、{{name}}をどのくらい使いましたか？',
+  question: 'この1か月、{{name}}を\nどのくらい使いましたか？',
   nextCharge: '{{date}}に{{price}}の請求があります',
   progress: '{{questionNumber}} / {{questionCount}}',
   previous: '前へ',

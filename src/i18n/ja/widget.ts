@@ -11,7 +11,7 @@ export const widget: Translation<typeof en> = {
     none: '先月と同じ',
   },
   nextChargePrefix: '次回・',
-  nextChargeLabel: '次回の請求',
+  nextChargeLabel: '次回請求',
   noCharges: '請求の予定はありません',
   subscriptionCount: 'サブスク{{count}}件',
   empty: '最初のサブスクを追加しましょう',

@@ -1,10 +1,9 @@
 import { Section } from '../../components/layout/Section';
-import { useOverlayActions } from '../../components/overlays/overlayStore';
 import { Icon } from '../../components/primitives/Icon';
 import { ListGroup } from '../../components/primitives/ListGroup';
 import { ListRow } from '../../components/primitives/ListRow';
+import { useOpenLink } from '../../flows/useOpenLink';
 import { useLocalization } from '../../i18n/localization';
-import { useServices } from '../../services/useServices';
 
 const CREDITS = [
   { id: 'simpleIcons', name: 'Simple Icons', url: 'https://github.com/simple-icons/simple-icons' },
@@ -23,12 +22,7 @@ const CREDITS = [
 
 export function CreditSection() {
   const { t } = useLocalization();
-  const { links } = useServices();
-  const { showToast } = useOverlayActions();
-
-  function openCredit(url: string): void {
-    links.openUrl(url).catch(() => showToast({ message: t('about.linkFailed') }));
-  }
+  const openLink = useOpenLink();
 
   return (
     <Section title={t('about.credits')}>
@@ -41,7 +35,7 @@ export function CreditSection() {
             titleVariant="rowLabel"
             subtitle={t(`about.credit.${id}`)}
             accessory={<Icon name="open-in-new" size={18} color="muted" />}
-            onPress={() => openCredit(url)}
+            onPress={() => void openLink(url)}
           />
         ))}
       </ListGroup>

@@ -26,6 +26,9 @@ export function useBudgetReason(
   if (currentPlan && targetPlan) {
     const terms = formatPlanTerms(targetPlan);
     const isLowerTier = getPlanSwitchReason(currentPlan, targetPlan, catalog) === 'lowerTier';
+    if (isLowerTier && subscription.category === 'cloud') {
+      return t('review.terms.lessStorage', { terms });
+    }
     return isLowerTier ? t('budget.reason.lowerTier', { terms }) : terms;
   }
   if (answer === undefined) {

@@ -15,7 +15,11 @@ import { selectCheckInQueue } from '../../store/selectors/usageSelectors';
 import { useAppStore } from '../../store/useAppStore';
 import { createUseStyles } from '../../theme/createUseStyles';
 import type { TextColor } from '../../theme/palettes';
+import { useTheme } from '../../theme/theme';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
+
+/** Below this content width the two values need a smaller size to stay on one line each. */
+const MIN_LARGE_VALUE_WIDTH = 320;
 
 /** The most useful thing that Review has to offer now. */
 function useReviewSummary(): { caption: string; text: string; color: TextColor } {
@@ -46,6 +50,8 @@ export function TotalDetails() {
   const navigation = useNavigation();
   const yearlyTotalYen = useAppStore(selectYearlyTotal);
   const { caption, text, color } = useReviewSummary();
+  const valueVariant =
+    useTheme().contentWidth < MIN_LARGE_VALUE_WIDTH ? 'detailStrong' : 'rowTitle';
 
   return (
     <View style={styles.details}>
@@ -53,7 +59,7 @@ export function TotalDetails() {
         <Text variant="caption" color="muted">
           {t('home.perYear')}
         </Text>
-        <Text variant="rowTitle">{formatYen(yearlyTotalYen)}</Text>
+        <Text variant={valueVariant}>{formatYen(yearlyTotalYen)}</Text>
       </View>
       <Pressable
         label={`${caption}, ${text}`}
@@ -64,7 +70,7 @@ export function TotalDetails() {
           <Text variant="caption" color="muted">
             {caption}
           </Text>
-          <Text variant="rowTitle" color={color}>
+          <Text variant={valueVariant} color={color}>
             {text}
           </Text>
         </View>

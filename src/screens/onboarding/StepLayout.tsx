@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_COLUMN } from '../../components/layout/contentColumn';
 import { Screen } from '../../components/layout/Screen';
@@ -10,6 +10,9 @@ import { createUseStyles } from '../../theme/createUseStyles';
 import { radius, spacing } from '../../theme/tokens';
 
 const STEP_NUMBERS = [1, 2];
+
+/** In a shorter window the illustration would push the choices below the footer. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 interface StepLayoutProps {
   stepNumber: number;
@@ -24,6 +27,7 @@ export function StepLayout(props: StepLayoutProps) {
   const { stepNumber, illustration, title, message, footer, children } = props;
   const { t } = useLocalization();
   const styles = useStyles();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
 
   const progress = (
     <View
@@ -41,7 +45,7 @@ export function StepLayout(props: StepLayoutProps) {
   return (
     <Screen header={progress} footer={footer}>
       <ScrollContent>
-        <View style={styles.illustration}>{illustration}</View>
+        {hasIllustration && <View style={styles.illustration}>{illustration}</View>}
         <Text role="heading" variant="screenTitle">
           {title}
         </Text>

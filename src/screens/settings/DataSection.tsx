@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { Section } from '../../components/layout/Section';
 import { useOverlayActions } from '../../components/overlays/overlayStore';
-import { IconBadge } from '../../components/primitives/IconBadge';
 import { ListGroup } from '../../components/primitives/ListGroup';
 import { ListRow } from '../../components/primitives/ListRow';
 import { toIsoDate } from '../../domain/dates/calendar';
@@ -20,6 +19,7 @@ import {
 } from '../../store/selectors/backupSelectors';
 import { selectToday } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
+import { SettingIcon } from './SettingIcon';
 
 export function DataSection() {
   const { t, formatNearDate } = useLocalization();
@@ -42,7 +42,7 @@ export function DataSection() {
       <ListGroup>
         <ExportRow exportKind="backup" subtitle={lastBackupText} />
         <ListRow
-          leading={<IconBadge name="backup-restore" />}
+          leading={<SettingIcon name="backup-restore" />}
           title={t('backup.restore.start')}
           titleVariant="rowLabel"
           hasChevron
@@ -53,7 +53,7 @@ export function DataSection() {
         <ExportRow exportKind="csv" />
         {hasUnreadableData && <ExportRow exportKind="unreadableData" />}
         <ListRow
-          leading={<IconBadge name="trash-can-outline" tone="danger" />}
+          leading={<SettingIcon name="trash-can-outline" tone="danger" />}
           title={t('backup.deleteAll.start')}
           titleVariant="rowLabel"
           titleColor="danger"
@@ -69,7 +69,7 @@ function ExportRow({ exportKind, subtitle }: { exportKind: ExportKind; subtitle?
   const openSheet = useFlowStore((state) => state.openSheet);
   return (
     <ListRow
-      leading={<IconBadge name={EXPORT_ICONS[exportKind]} />}
+      leading={<SettingIcon name={EXPORT_ICONS[exportKind]} />}
       title={t(`backup.export.${exportKind}.title`)}
       titleVariant="rowLabel"
       subtitle={subtitle}
@@ -97,7 +97,7 @@ function UndoRestoreRow({ deadline }: { deadline: IsoDate }) {
 
   return (
     <ListRow
-      leading={<IconBadge name="undo-variant" />}
+      leading={<SettingIcon name="undo-variant" />}
       title={t('backup.undo.start')}
       titleVariant="rowLabel"
       subtitle={t('backup.undo.deadline', { date: formatDate(deadline, 'monthDay') })}

@@ -27,13 +27,15 @@ export function SettingsScreen() {
     <TabScreen title={t('app.tabs.Settings')}>
       <ScrollContent>
         <PlusCard />
-        <SegmentedControl
-          label={t('settings.status')}
-          options={statusSchema.options}
-          getOptionLabel={(status) => t(`common.status.${status}`)}
-          value={selectedStatus}
-          onChange={(status) => updateSettings({ status })}
-        />
+        <Section title={t('settings.status')}>
+          <SegmentedControl
+            label={t('settings.status')}
+            options={statusSchema.options}
+            getOptionLabel={(status) => t(`common.status.${status}`)}
+            value={selectedStatus}
+            onChange={(status) => updateSettings({ status })}
+          />
+        </Section>
         <NotificationSection />
         <PrivacySection />
         <DataSection />

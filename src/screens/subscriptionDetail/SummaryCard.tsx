@@ -45,15 +45,17 @@ export function SummaryCard({ subscription }: { subscription: Subscription }) {
     <Card variant="hero" style={styles.card}>
       <View style={styles.identity}>
         <ServiceLogo source={subscription} size={56} />
-        <View style={styles.names}>
-          <Text role="heading" variant="title">
-            {getName(subscription)}
-          </Text>
-          <Text variant="detail" color="muted">
-            {`${planName} · ${routeName}`}
-          </Text>
+        <View style={styles.details}>
+          <View style={styles.names}>
+            <Text role="heading" variant="title">
+              {getName(subscription)}
+            </Text>
+            <Text variant="detail" color="muted">
+              {`${planName} · ${routeName}`}
+            </Text>
+          </View>
+          <Tag label={t(`common.state.${state}`)} tone={STATE_TONES[state]} />
         </View>
-        <Tag label={t(`common.state.${state}`)} tone={STATE_TONES[state]} />
       </View>
       <View style={styles.price}>
         <Amount label={t(`common.cycle.${cycle}`)} amountYen={priceYen} variant="smallAmount" />
@@ -71,6 +73,15 @@ const useStyles = createUseStyles(({ isStacked }) => ({
   identity: isStacked
     ? { alignItems: 'flex-start', gap: spacing.sm }
     : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: isStacked ? { alignSelf: 'stretch' } : { flex: 1 },
+  // The tag wraps below a name that needs the whole width.
+  details: {
+    ...(isStacked ? { alignSelf: 'stretch' } : { flex: 1 }),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  names: { maxWidth: '100%' },
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 }));
