@@ -22,11 +22,16 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    // Only a development build logs React's and the libraries' errors, so every test runs on it.
-    { name: 'dev-server', use: { baseURL: `http://localhost:${devServerPort}` } },
+    // Only a development build logs React's and the libraries' errors, so tests run on it.
+    // The scenes load the app over a hundred times, which needs the faster production build.
+    {
+      name: 'dev-server',
+      testIgnore: '**/scenes.spec.ts',
+      use: { baseURL: `http://localhost:${devServerPort}` },
+    },
     {
       name: 'build',
-      testMatch: '**/smoke.spec.ts',
+      testMatch: ['**/smoke.spec.ts', '**/scenes.spec.ts'],
       use: { baseURL: `http://localhost:${buildPort}` },
     },
   ],
