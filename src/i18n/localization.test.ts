@@ -42,6 +42,6 @@ test.each([
 test.each(['A&B <C>', '{{name}}', '$t(common.back)', '$& $1'])(
   'the name %s is interpolated as plain text',
   (name) => {
-    expect(createLocalization('en').t('detail.deleted', { name })).toBe(`Deleted ${name}`);
+    expect(createLocalization('en').t('detail.deleted', { name })).toBe(`${name} deleted`);
   },
 );

@@ -74,7 +74,7 @@ describe('the chart', () => {
     await setNow('2027-02-01T08:30');
 
     expect(screen.getByRole('radio', { name: 'February 2027, ¥1,000' })).toBeChecked();
-    expect(screen.getByText('Same as Jan')).toBeOnTheScreen();
+    expect(screen.getByText('No change from January')).toBeOnTheScreen();
   });
 
   test('only the latest bars of ten years are mounted', async () => {

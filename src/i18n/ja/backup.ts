@@ -63,7 +63,7 @@ export const backup: Translation<typeof en> = {
   },
   failure: {
     title: '復元できないファイルです',
-    unchanged: '端末のデータは変更されていません。',
+    unchanged: 'データは変更されていません。',
     pickAgain: '別のファイルを選ぶ',
     unreadable:
       'ファイルをテキストとして開けませんでした。クラウド上にある場合は、端末にダウンロードしてからお試しください。',
