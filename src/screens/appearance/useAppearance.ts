@@ -5,7 +5,7 @@ import { useOverlayActions } from '../../components/overlays/overlayStore';
 import { type AccentColor, DEFAULT_SETTINGS } from '../../domain/settings/settingsSchema';
 import { useLocalization } from '../../i18n/localization';
 import { useServices } from '../../services/useServices';
-import { selectSettings } from '../../store/selectors/stateSelectors';
+import { selectIsPlus, selectSettings } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 
 export function useAppearance() {
@@ -15,7 +15,7 @@ export function useAppearance() {
   const { updateSettings } = useAppActions();
   const { showDialog } = useOverlayActions();
   const settings = useAppStore(selectSettings);
-  const isPlus = settings.plus;
+  const isPlus = useAppStore(selectIsPlus);
   const [previewColor, setPreviewColor] = useState(DEFAULT_SETTINGS.themeColor);
   const { iconName } = isPlus ? settings : DEFAULT_SETTINGS;
 

@@ -6,16 +6,17 @@ import { EmptyState } from '../../components/primitives/EmptyState';
 import { useLocalization } from '../../i18n/localization';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectBudgetSubscriptions } from '../../store/selectors/budgetSelectors';
+import { selectIsPlus } from '../../store/selectors/stateSelectors';
 import { useAppStore } from '../../store/useAppStore';
 import { BudgetEditor } from './BudgetEditor';
 import { BudgetTeaser } from './BudgetTeaser';
 
 export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
   const { t } = useLocalization();
-  const hasPlus = useAppStore((state) => state.data.settings.plus);
+  const isPlus = useAppStore(selectIsPlus);
   const isEmpty = useAppStore((state) => selectBudgetSubscriptions(state).length === 0);
 
-  if (!hasPlus) {
+  if (!isPlus) {
     return <BudgetTeaser />;
   }
   if (!isEmpty) {

@@ -5,7 +5,7 @@ import { ListGroup } from '../../components/primitives/ListGroup';
 import { ListRow } from '../../components/primitives/ListRow';
 import { settingsSchema } from '../../domain/settings/settingsSchema';
 import { useLocalization } from '../../i18n/localization';
-import { selectSettings } from '../../store/selectors/stateSelectors';
+import { selectIsPlus, selectSettings } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { ChoiceRow } from './ChoiceRow';
 import { PlusFeatureRow } from './PlusFeatureRow';
@@ -15,6 +15,7 @@ export function DisplaySection() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const settings = useAppStore(selectSettings);
+  const isPlus = useAppStore(selectIsPlus);
   const { updateSettings } = useAppActions();
   const appearanceRowProps = {
     leading: <SettingIcon name="palette-outline" />,
@@ -41,7 +42,7 @@ export function DisplaySection() {
           value={settings.colorScheme}
           onChange={(colorScheme) => updateSettings({ colorScheme })}
         />
-        {settings.plus ? (
+        {isPlus ? (
           <ListRow {...appearanceRowProps} titleVariant="rowLabel" hasChevron />
         ) : (
           <PlusFeatureRow {...appearanceRowProps} />

@@ -9,7 +9,7 @@ import type { Settings } from '../../domain/settings/settingsSchema';
 import { useNotificationPermission } from '../../flows/notifications/useNotificationPermission';
 import { useLocalization } from '../../i18n/localization';
 import type { PlusFeature } from '../../services/AdService';
-import { selectSettings } from '../../store/selectors/stateSelectors';
+import { selectIsPlus, selectSettings } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { PlusFeatureRow } from './PlusFeatureRow';
 import { SettingIcon } from './SettingIcon';
@@ -55,7 +55,8 @@ export function NotificationSection() {
 function NotificationRow({ setting, icon, plusFeature }: NotificationToggle) {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const { notify, plus: isPlus } = useAppStore(selectSettings);
+  const { notify } = useAppStore(selectSettings);
+  const isPlus = useAppStore(selectIsPlus);
   const { updateSettings } = useAppActions();
   const rowProps = {
     leading: <SettingIcon name={icon} />,

@@ -6,6 +6,7 @@ import { Card } from '../../components/primitives/Card';
 import { Icon } from '../../components/primitives/Icon';
 import { ListRow } from '../../components/primitives/ListRow';
 import { useLocalization } from '../../i18n/localization';
+import { selectIsPlus } from '../../store/selectors/stateSelectors';
 import { useAppStore } from '../../store/useAppStore';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -14,7 +15,7 @@ export function PlusCard() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const { isStacked } = useTheme();
-  const isPlus = useAppStore((state) => state.data.settings.plus);
+  const isPlus = useAppStore(selectIsPlus);
 
   return (
     <Card variant="hero" isPadded={false} style={styles.card}>
