@@ -1,11 +1,12 @@
 import { MAX_AMOUNT_YEN } from './fieldSchemas';
 
-const AMOUNT_PATTERN = /^¥?\s*(\d+|\d{1,3}(?:,\d{3})+)\s*円?$/;
+// A Japanese keyboard can type a backslash for the yen sign, and 、 for a comma.
+const AMOUNT_PATTERN = /^[¥\\]?\s*(\d+|\d{1,3}(?:[,、]\d{3})+)\s*円?$/;
 
 /** Reads a whole yen amount such as `1,200`, `￥１２００` or `1200円`, without a range check. */
 export function parseYenAmount(text: string): number | null {
   const digits = AMOUNT_PATTERN.exec(text.normalize('NFKC').trim())?.[1];
-  return digits === undefined ? null : Number(digits.replace(/,/g, ''));
+  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
 }
 
 /** Returns null unless `text` is a whole yen amount from 0 to `MAX_AMOUNT_YEN`. */
