@@ -117,6 +117,10 @@ describe('a past charge on the 5th', () => {
     expect(listDates([{ billingAnchorDate: '2027-02-05' }])).toEqual([]);
   });
 
+  test('is omitted if it falls within a trial', () => {
+    expect(listDates([{ ...record, trialEndDate: '2027-01-10' }])).toEqual([]);
+  });
+
   test('is listed for a record cancelled after it', () => {
     expect(listDates([{ ...record, cancelDate: '2027-01-08' }])).toEqual(['2027-01-05']);
   });

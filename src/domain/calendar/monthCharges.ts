@@ -43,6 +43,11 @@ function isBeforePlanChange({ record, date }: Charge): boolean {
   return record.planChangedAt !== null && date < toIsoDate(record.planChangedAt);
 }
 
+/** A charge day that is picked after the trial can put the anchor inside it. */
+function isBeforeTrialEnd({ record, date }: Charge): boolean {
+  return record.trialEndDate !== null && date < record.trialEndDate;
+}
+
 /** Resuming clears `cancelDate`, so the event is the only trace of the cancelled period. */
 function isInCancelledPeriod(date: IsoDate, { at, resumedAt }: ReviewEvent): boolean {
   return resumedAt !== null && toIsoDate(at) <= date && date < toIsoDate(resumedAt);
@@ -77,6 +82,7 @@ export function listMonthCharges(input: MonthChargesInput): MonthCharges {
     const events = eventsBySubscriptionId.get(charge.record.id) ?? [];
     return (
       !isBeforePlanChange(charge) &&
+      !isBeforeTrialEnd(charge) &&
       !events.some((event) => isInCancelledPeriod(charge.date, event))
     );
   }
