@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUsageAnswer } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
+import { enterText, pressButton } from '../formActions';
 import { advanceTimers, renderApp } from '../renderApp';
 
 const streamly = buildRecordForPlan('streamly-standard');
@@ -70,6 +71,49 @@ test('a note over the limit shows an error and stays in the field', async () => 
 
   expect(screen.getByText('Not saved yet: shorten it to 500 characters.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(longNote);
+});
+
+describe('leaving the screen', () => {
+  test('asks before a note over the limit is discarded', async () => {
+    const { user } = await openDetail();
+    await enterText(user, 'Note', 'a'.repeat(501));
+
+    await pressButton(user, 'Back');
+    await pressButton(user, 'Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('a'.repeat(501));
+  });
+
+  test('asks before a note that failed to save is discarded', async () => {
+    const { user, services } = await openDetail();
+    services.storage.setFailing(true);
+    await enterText(user, 'Note', 'Family card');
+    await pressButton(user, 'OK');
+
+    await pressButton(user, 'Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('does not ask once the note is shortened', async () => {
+    const { user } = await openDetail();
+    await enterText(user, 'Note', 'a'.repeat(501));
+    await enterText(user, 'Note', 'a'.repeat(500));
+
+    await pressButton(user, 'Back');
+
+    expect(screen.getByLabelText('Monthly total, ¥1,200')).toBeOnTheScreen();
+  });
+
+  test('does not ask about the note of a deleted subscription', async () => {
+    const { user } = await openDetail();
+    await enterText(user, 'Note', 'a'.repeat(501));
+
+    await pressButton(user, 'Delete');
+    await pressButton(user, 'Delete');
+
+    expect(screen.getByText('Add your first subscription')).toBeOnTheScreen();
+  });
 });
 
 test('deleting returns to Home', async () => {

@@ -46,3 +46,6 @@ export const test = base.extend<Fixtures>({
     { auto: true },
   ],
 });
+
+/** A 390 × 844 phone less its keyboard, which the browser does not have. */
+export const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 500 };

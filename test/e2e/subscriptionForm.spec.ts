@@ -1,9 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from './fixtures';
-
-/** A 390 × 844 phone less its keyboard, which the browser does not have. */
-const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 500 };
+import { test, VIEWPORT_ABOVE_KEYBOARD } from './fixtures';
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp({ scenario: 'sample' });

@@ -66,5 +66,6 @@ const useStyles = createUseStyles(({ colors, typography }) => ({
     fontSize: typography.lead.fontSize,
     color: colors.text,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  // A taller input would not fit above the keyboard, which would cover its last lines.
+  multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
 }));

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -10,9 +9,8 @@ import {
   type FormValues,
 } from '../../domain/subscriptionForm/formSchema';
 import type { SubscriptionInput } from '../../domain/subscriptions/subscriptionInput';
-import { useLocalization } from '../../i18n/localization';
 import { useServices } from '../../services/useServices';
-import { useOverlayActions } from '../overlays/overlayStore';
+import { useDiscardGuard } from '../overlays/useDiscardGuard';
 
 export interface SubscriptionFormOptions {
   environment: FormEnvironment;
@@ -27,10 +25,7 @@ export interface SubscriptionFormOptions {
 /** Owns the form state, saves at most once, and confirms before unsaved changes are discarded. */
 export function useSubscriptionForm(options: SubscriptionFormOptions) {
   const { environment, initialValues, save, onSaved } = options;
-  const navigation = useNavigation();
-  const { t } = useLocalization();
   const { haptics } = useServices();
-  const { showDialog } = useOverlayActions();
   const isSavedRef = useRef(false);
 
   const resolver = useMemo(() => zodResolver(createFormSchema(environment)), [environment]);
@@ -45,21 +40,7 @@ export function useSubscriptionForm(options: SubscriptionFormOptions) {
     }
   }, [hasPrefilledName, trigger]);
 
-  usePreventRemove(formState.isDirty, ({ data }) => {
-    const leaveScreen = () => navigation.dispatch(data.action);
-    if (isSavedRef.current) {
-      leaveScreen();
-      return;
-    }
-    showDialog({
-      title: t('subscriptionForm.discardTitle'),
-      message: t('subscriptionForm.discardMessage'),
-      actions: [
-        { label: t('subscriptionForm.keepEditing') },
-        { label: t('subscriptionForm.discard'), variant: 'dangerText', onPress: leaveScreen },
-      ],
-    });
-  });
+  useDiscardGuard(formState.isDirty, isSavedRef);
 
   function saveOnce(input: SubscriptionInput) {
     if (isSavedRef.current || !save(input)) {

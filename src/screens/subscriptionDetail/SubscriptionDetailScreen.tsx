@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -37,11 +38,14 @@ export function SubscriptionDetailScreen({
     setSubscription(storedSubscription);
   }
 
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
+  // `goBack` pops the top screen, so a covered screen waits until it has the focus.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        navigation.goBack();
+      }
+    }, [isDeleted, navigation]),
+  );
 
   if (subscription === null) {
     return null;
