@@ -2,7 +2,6 @@ import { createStore, useStore } from 'zustand';
 
 import { createRequiredContext } from '../createRequiredContext';
 import type { Backup } from '../domain/backup/backupFile';
-import type { AppliedReview } from '../domain/suggestions/reviewResult';
 import type { Undo } from '../store/actionContext';
 import type { ExportKind } from './backup/buildExportFile';
 
@@ -17,15 +16,10 @@ export type FlowSheet =
 export type RestoreOutcome =
   { kind: 'restored'; wasLockEnabled: boolean } | { kind: 'undone' | 'copyUnreadable' };
 
-export interface UndoableReview extends AppliedReview {
-  /** One undo function per write, latest first. */
-  undoStack: Undo[];
-}
-
 interface FlowState {
   sheet: FlowSheet | null;
-  /** The review whose result has not been closed yet. */
-  appliedReview: UndoableReview | null;
+  /** One undo function per write of the latest review, latest first. Empty after a restart. */
+  reviewUndoStack: Undo[];
   /** The URL of the current cancellation's page, if opening it failed. */
   failedCancellationUrl: string | null;
   /** The outcome of a restore or its undo that has not been reported yet. */
@@ -37,7 +31,7 @@ interface FlowState {
 export function createFlowStore() {
   return createStore<FlowState>((set) => ({
     sheet: null,
-    appliedReview: null,
+    reviewUndoStack: [],
     failedCancellationUrl: null,
     restoreOutcome: null,
     openSheet: (sheet) => set({ sheet }),

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { applyMissedPriceChanges } from '../domain/catalog/priceChanges';
 import { applyChange } from '../domain/data/applyChange';
 import type { ChangeContext, DataChange } from '../domain/data/changeContext';
 import type { StoredData } from '../domain/data/dataSchema';
@@ -26,6 +27,8 @@ export interface ActionContext extends Pick<StoreApi<AppStoreState>, 'getState' 
   writeDataSilently: (change: DataChange) => boolean;
   /** Like `writeData`, but returns an undo function, or null on failure. */
   writeUndoableData: (change: DataChange) => Undo | null;
+  /** Like `writeData`, but the state changes even on failure, so that a sheet can always close. */
+  writeDismissal: (change: (data: StoredData) => StoredData) => void;
   /** Replaces all data, as a restore does. Unlike `writeData`, it works on unreadable storage. */
   replaceData: (data: StoredData) => boolean;
 }
@@ -77,14 +80,27 @@ export function createActionContext(
     return writeDataSilently(change) || reportWriteFailure();
   }
 
+  function writeDismissal(change: (data: StoredData) => StoredData): void {
+    if (!writeData(change)) {
+      setState({ data: change(getState().data) });
+    }
+  }
+
+  /** A resume or an undo can bring back a record that a catalog update has skipped. */
+  function includeMissedPriceChanges(change: DataChange): DataChange {
+    return (data, context) =>
+      applyMissedPriceChanges(change(data, context), getState().catalog, context.today);
+  }
+
   function writeUndoableData(change: DataChange): Undo | null {
     const before = getState().data;
-    const after = commitChange(change);
+    const after = commitChange(includeMissedPriceChanges(change));
     if (after === null) {
       reportWriteFailure();
       return null;
     }
-    return () => writeData((current) => revertChange({ before, after, current }));
+    return () =>
+      writeData(includeMissedPriceChanges((current) => revertChange({ before, after, current })));
   }
 
   function replaceData(data: StoredData): boolean {
@@ -106,6 +122,7 @@ export function createActionContext(
     writeData,
     writeDataSilently,
     writeUndoableData,
+    writeDismissal,
     replaceData,
   };
 }

@@ -130,6 +130,26 @@ describe('the result', () => {
     expect(screen.getByLabelText('New monthly total, ¥2,080')).toBeOnTheScreen();
   });
 
+  test("replaces the previous review's Undo toast", async () => {
+    const app = await applySuggestions(['Streamly']);
+    await app.pressButton('Done');
+    await app.tickSuggestion(/^Gym/);
+
+    await app.pressButton(/^Apply/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  test('can be closed while writes fail', async () => {
+    const app = await applySuggestions(['Streamly']);
+    app.services.storage.setFailing(true);
+
+    await app.pressButton('Done');
+    await app.pressButton('OK');
+
+    expect(screen.queryByText(/^You’ll save/)).not.toBeOnTheScreen();
+  });
+
   test('states the total after a future cancellation date', async () => {
     const app = await applySuggestions(['Gym']);
     await app.enterForeground();
@@ -155,6 +175,45 @@ describe('the result', () => {
       subscriptions: data.subscriptions,
       reviewEvents: [],
     });
+  });
+});
+
+describe('after a restart on a cancellation page', () => {
+  async function finishReviewAfterRestart() {
+    const app = await applySuggestions(['Streamly', 'Gym']);
+    await app.pressButton('Open cancellation page');
+    await app.relaunchApp();
+    await app.pressButton('Yes, I cancelled');
+    return app;
+  }
+
+  test('the result counts every change', async () => {
+    await finishReviewAfterRestart();
+
+    expect(screen.getByRole('heading', { name: 'You’ll save ¥14,400 a year' })).toBeOnTheScreen();
+  });
+
+  test('the result lists the plan switch that is still to be made', async () => {
+    await finishReviewAfterRestart();
+
+    expect(screen.getByRole('link', { name: /^Streamly, Switch to/ })).toBeOnTheScreen();
+  });
+
+  test('closing the result offers no Undo of the review', async () => {
+    const app = await finishReviewAfterRestart();
+
+    await app.pressButton('Done');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  test('a closed result is not shown at the next launch', async () => {
+    const app = await finishReviewAfterRestart();
+    await app.pressButton('Done');
+
+    await app.relaunchApp();
+
+    expect(screen.queryByText(/^You’ll save/)).not.toBeOnTheScreen();
   });
 });
 

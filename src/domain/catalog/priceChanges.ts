@@ -23,16 +23,8 @@ function findPriceDifference(
     : { planId: plan.id, oldYen, newYen: plan.priceYen };
 }
 
-/**
- * Moves the subscriptions to the prices of `catalog` and adds one price change per plan.
- * Returns `data` itself unless `catalog` is newer than `settings.catalogVersion`.
- */
-export function applyCatalogPrices(data: StoredData, catalog: Catalog, today: IsoDate): StoredData {
-  const { catalogVersion, publishedDate } = catalog;
-  if (catalogVersion <= data.settings.catalogVersion) {
-    return data;
-  }
-
+/** Moves the subscriptions to the prices of `catalog` and adds one price change per plan. */
+function updatePrices(data: StoredData, catalog: Catalog, today: IsoDate): StoredData {
   const changesByPlanId = new Map<string, PriceChange>();
   const subscriptions = data.subscriptions.map((record) => {
     const difference = findPriceDifference(record, catalog, today);
@@ -42,16 +34,38 @@ export function applyCatalogPrices(data: StoredData, catalog: Catalog, today: Is
     const { planId, oldYen, newYen } = difference;
     // Without Plus there is no notice to dismiss.
     const seen = !data.settings.plus;
-    changesByPlanId.set(planId, { ...difference, effective: publishedDate, seen });
+    changesByPlanId.set(planId, { ...difference, effective: catalog.publishedDate, seen });
     const priceYen = record.priceYen === oldYen ? newYen : record.priceYen;
     return { ...record, priceYen, catalogPriceYen: newYen };
   });
 
-  const settings = { ...data.settings, catalogVersion };
-  const priceChanges = [...data.priceChanges, ...changesByPlanId.values()];
-  return changesByPlanId.size === 0
-    ? { ...data, settings }
-    : { ...data, settings, subscriptions, priceChanges };
+  if (changesByPlanId.size === 0) {
+    return data;
+  }
+
+  const recordedPrices = new Map(data.priceChanges.map(({ planId, newYen }) => [planId, newYen]));
+  const newChanges = [...changesByPlanId.values()].filter(
+    ({ planId, newYen }) => recordedPrices.get(planId) !== newYen,
+  );
+  return { ...data, subscriptions, priceChanges: [...data.priceChanges, ...newChanges] };
+}
+
+/** Returns `data` itself unless `catalog` is newer than `settings.catalogVersion`. */
+export function applyCatalogPrices(data: StoredData, catalog: Catalog, today: IsoDate): StoredData {
+  const { catalogVersion } = catalog;
+  return catalogVersion > data.settings.catalogVersion
+    ? updatePrices({ ...data, settings: { ...data.settings, catalogVersion } }, catalog, today)
+    : data;
+}
+
+/** Updates the records that were cancelled, deleted or on another plan when `catalog` was applied. */
+export function applyMissedPriceChanges(
+  data: StoredData,
+  catalog: Catalog,
+  today: IsoDate,
+): StoredData {
+  const isCatalogApplied = catalog.catalogVersion === data.settings.catalogVersion;
+  return isCatalogApplied ? updatePrices(data, catalog, today) : data;
 }
 
 export function markPriceChangesSeen(

@@ -1,3 +1,4 @@
+import { indexById } from '../collections';
 import type { ReviewEvent } from '../history/historySchema';
 import type { Language } from '../settings/settingsSchema';
 import { switchRecordPlan } from '../subscriptions/subscriptionRecords';
@@ -8,6 +9,7 @@ import {
   type PlanSwitch,
   type ReviewChange,
 } from '../suggestions/reviewChanges';
+import type { AppliedChange } from '../suggestions/reviewResult';
 import { queueCancellations } from './cancellationChanges';
 import type { ChangeContext } from './changeContext';
 import type { StoredData } from './dataSchema';
@@ -36,6 +38,18 @@ function applyPlanSwitches(
   return { ...data, subscriptions, reviewEvents: [...data.reviewEvents, ...newEvents] };
 }
 
+function listAppliedChanges(data: StoredData, changes: ReviewChange[]): AppliedChange[] {
+  const recordsById = indexById(data.subscriptions);
+  return changes.flatMap((change) => {
+    const record = recordsById.get(change.subscriptionId);
+    if (record === undefined) {
+      return [];
+    }
+    const previousPrice = { priceYen: record.priceYen, cycle: record.cycle };
+    return { subscriptionId: record.id, isPlanSwitch: isPlanSwitch(change), previousPrice };
+  });
+}
+
 /** Switches plans at once, and queues cancellations for the user to carry out one at a time. */
 export function applyReviewChanges(
   data: StoredData,
@@ -47,5 +61,6 @@ export function applyReviewChanges(
     isPlanSwitch(change) ? [] : { subscriptionId: change.subscriptionId, eventType: change.type },
   );
   const switchedData = applyPlanSwitches(data, changes.filter(isPlanSwitch), language, context);
-  return queueCancellations(switchedData, cancellations);
+  const appliedChanges = listAppliedChanges(data, changes);
+  return queueCancellations({ ...switchedData, appliedChanges }, cancellations);
 }

@@ -29,6 +29,18 @@ export function queueCancellations(
   return { ...data, pendingCancellations: [...data.pendingCancellations, ...newEntries] };
 }
 
+/** Queues the subscription ahead of all others, because its page is the one that opens now. */
+export function startCancellation(data: StoredData, subscriptionId: string): StoredData {
+  const queue = queueCancellations(data, [
+    { subscriptionId, eventType: 'cancel' },
+  ]).pendingCancellations;
+  const pendingCancellations = [
+    ...queue.filter((entry) => entry.subscriptionId === subscriptionId),
+    ...queue.filter((entry) => entry.subscriptionId !== subscriptionId),
+  ];
+  return { ...data, pendingCancellations };
+}
+
 export function markCancellationPageOpened(data: StoredData, subscriptionId: string): StoredData {
   const pendingCancellations = data.pendingCancellations.map((entry) =>
     entry.subscriptionId === subscriptionId ? { ...entry, isPageOpened: true } : entry,

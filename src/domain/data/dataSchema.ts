@@ -10,6 +10,7 @@ import {
   MAX_SUBSCRIPTION_COUNT,
   subscriptionRecordSchema,
 } from '../subscriptions/subscriptionSchema';
+import { appliedChangeSchema } from '../suggestions/reviewResult';
 import { dismissedSuggestionSchema } from '../suggestions/suggestionSchema';
 import { usageAnswerSchema } from '../usage/usageSchema';
 
@@ -41,6 +42,8 @@ const pendingCancellationSchema = z.object({
 /** The backed-up tables and the fields that apply to this device only. Stored as one value. */
 export const storedDataSchema = userDataSchema.extend({
   pendingCancellations: z.array(pendingCancellationSchema),
+  /** The changes of the review whose result has not been closed yet. */
+  appliedChanges: z.array(appliedChangeSchema),
   scheduledNotifications: z.array(scheduledNotificationSchema),
   lastBackupAt: timestampSchema.nullable(),
   backupPromptDismissedAt: timestampSchema.nullable(),
@@ -64,6 +67,7 @@ export const EMPTY_DATA: StoredData = {
   priceChanges: [],
   lastChangeMonth: null,
   pendingCancellations: [],
+  appliedChanges: [],
   scheduledNotifications: [],
   lastBackupAt: null,
   backupPromptDismissedAt: null,

@@ -75,6 +75,7 @@ export function revertChange({ before, after, current }: Versions<StoredData>): 
     reviewEvents: revertRows(getVersions('reviewEvents'), getRowId),
     scheduledNotifications: revertRows(getVersions('scheduledNotifications'), getRowId),
     dismissedSuggestions: revertRows(getVersions('dismissedSuggestions'), getSuggestionKey),
+    appliedChanges: revertRows(getVersions('appliedChanges'), (row) => row.subscriptionId),
     pendingCancellations: removeWhere(current.pendingCancellations, (entry) =>
       queuedIds.has(entry.subscriptionId),
     ),

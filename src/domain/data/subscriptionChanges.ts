@@ -1,6 +1,5 @@
 import { removeWhere } from '../collections';
 import { getRenewalDate } from '../dates/chargeSchedule';
-import type { IsoDate } from '../dates/dateSchemas';
 import { getSubscriptionState } from '../subscriptions/resolveSubscription';
 import {
   type SubscriptionRecord,
@@ -26,10 +25,10 @@ export function deleteSubscription(data: StoredData, subscriptionId: string): St
   return removeOrphanedRows({ ...data, subscriptions });
 }
 
-/** `askedFor` defaults to the subscription's next renewal. */
+/** The answer belongs to the subscription's next renewal. */
 export function recordUsageAnswer(
   data: StoredData,
-  fields: { subscriptionId: string; answer: UsageFrequency; askedFor?: IsoDate },
+  fields: { subscriptionId: string; answer: UsageFrequency },
   { createId, today, now }: ChangeContext,
 ): StoredData {
   const record = findRecord(data, fields.subscriptionId);
@@ -40,7 +39,7 @@ export function recordUsageAnswer(
     id: createId(),
     subscriptionId: record.id,
     answer: fields.answer,
-    askedFor: fields.askedFor ?? getRenewalDate(record, today),
+    askedFor: getRenewalDate(record, today),
     answeredAt: now,
   });
   return { ...data, usageAnswers };

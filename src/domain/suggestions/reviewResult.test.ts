@@ -1,18 +1,22 @@
 import { buildSubscriptionRecord } from '../../../test/builders';
-import { buildRecordForPlan, getFixtureProduct } from '../../../test/fixtureCatalog';
+import { buildRecordForPlan } from '../../../test/fixtureCatalog';
 import { calculateReviewResult } from './reviewResult';
 
 const TODAY = '2027-01-11';
 
+function buildAppliedChange({ id, priceYen, cycle }, isPlanSwitch = false) {
+  return { subscriptionId: id, isPlanSwitch, previousPrice: { priceYen, cycle } };
+}
+
 /** A null entry of `cancelDates` is a skipped cancellation. */
 function calculateCancellationResult(cancelDates, overrides = {}) {
   const previousRecords = cancelDates.map(() => buildSubscriptionRecord(overrides));
-  const changes = previousRecords.map(({ id }) => ({ type: 'cancel', subscriptionId: id }));
+  const changes = previousRecords.map((record) => buildAppliedChange(record));
   const records = previousRecords.map((record, index) => ({
     ...record,
     cancelDate: cancelDates[index],
   }));
-  return calculateReviewResult({ changes, previousRecords }, records, TODAY);
+  return calculateReviewResult(changes, records, TODAY);
 }
 
 test('a skipped cancellation adds no saving', () => {
@@ -43,20 +47,19 @@ test('a cancelled trial saves its paid price and lowers no total', () => {
 
 test('a switch to a yearly plan saves the difference of the real prices', () => {
   const record = buildRecordForPlan('streamly-standard');
-  const targetPlan = getFixtureProduct('streamly-yearly').plan;
-  const changes = [{ type: 'cheaperPlan', subscriptionId: record.id, targetPlan }];
+  const changes = [buildAppliedChange(record, true)];
   const records = [{ ...record, priceYen: 11999, cycle: 'year' }];
 
-  const result = calculateReviewResult({ changes, previousRecords: [record] }, records, TODAY);
+  const result = calculateReviewResult(changes, records, TODAY);
 
   expect(result.savingYenYearly).toBe(2401);
 });
 
 test('a subscription deleted during the review is left out', () => {
   const record = buildSubscriptionRecord();
-  const changes = [{ type: 'cancel', subscriptionId: record.id }];
+  const changes = [buildAppliedChange(record)];
 
-  const result = calculateReviewResult({ changes, previousRecords: [record] }, [], TODAY);
+  const result = calculateReviewResult(changes, [], TODAY);
 
   expect(result).toMatchObject({ cancelledRecords: [], savingYenYearly: 0 });
 });

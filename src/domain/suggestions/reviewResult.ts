@@ -1,19 +1,24 @@
+import { z } from 'zod';
+
 import { indexById, sumBy } from '../collections';
 import type { IsoDate } from '../dates/dateSchemas';
-import type { SubscriptionRecord } from '../subscriptions/subscriptionSchema';
+import { idSchema, priceYenSchema } from '../input/fieldSchemas';
+import { cycleSchema, type SubscriptionRecord } from '../subscriptions/subscriptionSchema';
 import {
   calculateMonthlyTotal,
   getMonthlyEquivalent,
   getYearlyCost,
   isCountedInTotal,
 } from '../subscriptions/totals';
-import { isPlanSwitch, type ReviewChange } from './reviewChanges';
 
-export interface AppliedReview {
-  changes: ReviewChange[];
-  /** Every record as it was before `changes` were applied. */
-  previousRecords: SubscriptionRecord[];
-}
+/** What a review's result needs to know about one change. It is stored to survive a restart. */
+export const appliedChangeSchema = z.object({
+  subscriptionId: idSchema,
+  isPlanSwitch: z.boolean(),
+  previousPrice: z.object({ priceYen: priceYenSchema, cycle: cycleSchema }),
+});
+
+export type AppliedChange = z.infer<typeof appliedChangeSchema>;
 
 export interface ReviewResult {
   switchedRecords: SubscriptionRecord[];
@@ -28,25 +33,25 @@ export interface ReviewResult {
 
 /** Summarizes the changes that `records` reflect. A skipped cancellation adds nothing. */
 export function calculateReviewResult(
-  { changes, previousRecords }: AppliedReview,
+  changes: AppliedChange[],
   records: SubscriptionRecord[],
   today: IsoDate,
 ): ReviewResult {
   const recordsById = indexById(records);
   const switchedRecords: SubscriptionRecord[] = [];
   const cancelledRecords: SubscriptionRecord[] = [];
-  for (const change of changes) {
-    const record = recordsById.get(change.subscriptionId);
-    if (record && isPlanSwitch(change)) {
-      switchedRecords.push(record);
-    } else if (record && record.cancelDate !== null) {
-      cancelledRecords.push(record);
+  const previousRecords: SubscriptionRecord[] = [];
+  for (const { subscriptionId, isPlanSwitch, previousPrice } of changes) {
+    const record = recordsById.get(subscriptionId);
+    if (record && (isPlanSwitch || record.cancelDate !== null)) {
+      (isPlanSwitch ? switchedRecords : cancelledRecords).push(record);
+      previousRecords.push({ ...record, ...previousPrice, cancelDate: null });
     }
   }
 
-  const changedRecordsById = indexById([...switchedRecords, ...cancelledRecords]);
-  const replacedRecords = previousRecords.filter(({ id }) => changedRecordsById.has(id));
   const monthlyTotalYen = calculateMonthlyTotal(records, today);
+  const unchangedTotalYen =
+    monthlyTotalYen - calculateMonthlyTotal([...switchedRecords, ...cancelledRecords], today);
   const endingRecords = cancelledRecords.filter((record) => isCountedInTotal(record, today));
   const lastCancelDate = endingRecords
     .flatMap(({ cancelDate }) => cancelDate ?? [])
@@ -56,9 +61,9 @@ export function calculateReviewResult(
   return {
     switchedRecords,
     cancelledRecords,
-    previousTotalYen: calculateMonthlyTotal(previousRecords, today),
+    previousTotalYen: unchangedTotalYen + calculateMonthlyTotal(previousRecords, today),
     monthlyTotalYen,
-    savingYenYearly: sumBy(replacedRecords, getYearlyCost) - sumBy(switchedRecords, getYearlyCost),
+    savingYenYearly: sumBy(previousRecords, getYearlyCost) - sumBy(switchedRecords, getYearlyCost),
     futureTotal:
       lastCancelDate === undefined
         ? null

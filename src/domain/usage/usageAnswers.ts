@@ -30,11 +30,20 @@ export function listRecentAnswers(answers: UsageAnswer[]): UsageAnswer[] {
     .reverse();
 }
 
-/** Adds `newAnswer`, replacing the answer for the same subscription and charge date. */
+/**
+ * Adds `newAnswer`, replacing the answer for the same subscription and charge date. Its
+ * `answeredAt` is raised to that of the latest answer, so that it wins after a clock correction.
+ */
 export function upsertAnswer(answers: UsageAnswer[], newAnswer: UsageAnswer): UsageAnswer[] {
   const otherAnswers = answers.filter(
     ({ subscriptionId, askedFor }) =>
       subscriptionId !== newAnswer.subscriptionId || askedFor !== newAnswer.askedFor,
   );
-  return [...otherAnswers, newAnswer];
+  const answeredAt = otherAnswers
+    .filter(({ subscriptionId }) => subscriptionId === newAnswer.subscriptionId)
+    .reduce(
+      (latest, answer) => (answer.answeredAt > latest ? answer.answeredAt : latest),
+      newAnswer.answeredAt,
+    );
+  return [...otherAnswers, { ...newAnswer, answeredAt }];
 }

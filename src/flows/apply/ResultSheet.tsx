@@ -17,7 +17,8 @@ const BADGE_ENTERING = ZoomIn.duration(ANIMATION_DURATION_MS);
 
 interface ResultSheetProps {
   result: ReviewResult;
-  onUndo: () => void;
+  /** Null after a restart. */
+  onUndo: (() => void) | null;
   onClose: () => void;
 }
 
@@ -61,7 +62,7 @@ export function ResultSheet({ result, onUndo, onClose }: ResultSheetProps) {
       </TotalChangeCard>
       {switchedRecords.length > 0 && <PlanSwitchList records={switchedRecords} />}
       <Button label={t('common.done')} onPress={onClose} />
-      <Button label={t('common.undo')} variant="mutedText" onPress={onUndo} />
+      {onUndo && <Button label={t('common.undo')} variant="mutedText" onPress={onUndo} />}
     </Sheet>
   );
 }

@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 
+import { useOverlayActions } from '../../components/overlays/overlayStore';
 import { isPlanSwitch, type ReviewChange } from '../../domain/suggestions/reviewChanges';
 import { useLocalization } from '../../i18n/localization';
 import { useServices } from '../../services/useServices';
+import { selectAppliedChanges } from '../../store/selectors/stateSelectors';
 import { useAppStoreApi } from '../../store/useAppStore';
 import { useOpenCancellationPage } from '../cancellation/useOpenCancellationPage';
 import { useFlowStoreApi } from '../flowStore';
@@ -15,6 +17,7 @@ import { useFlowStoreApi } from '../flowStore';
 export function useApplyChanges(): (changes: ReviewChange[]) => boolean {
   const { haptics } = useServices();
   const { language } = useLocalization();
+  const { hideToast } = useOverlayActions();
   const store = useAppStoreApi();
   const flowStore = useFlowStoreApi();
   const openCancellationPage = useOpenCancellationPage();
@@ -22,25 +25,23 @@ export function useApplyChanges(): (changes: ReviewChange[]) => boolean {
   return useCallback(
     (changes) => {
       const [firstChange] = changes;
-      if (firstChange === undefined || flowStore.getState().appliedReview !== null) {
+      if (firstChange === undefined || selectAppliedChanges(store.getState()).length > 0) {
         return false;
       }
-      const previousRecords = store.getState().data.subscriptions;
       const undo = store.actions.applyChanges(changes, language);
       if (undo === null) {
         return false;
       }
       haptics.playLightImpact();
-      flowStore.setState({
-        sheet: null,
-        appliedReview: { changes, previousRecords, undoStack: [undo] },
-      });
+      // The Undo of an earlier change could revert only some fields of a record changed again.
+      hideToast();
+      flowStore.setState({ sheet: null, reviewUndoStack: [undo] });
       // A single cancellation needs no introduction, so its page opens on the same tap.
       if (changes.length === 1 && !isPlanSwitch(firstChange)) {
         void openCancellationPage(firstChange.subscriptionId);
       }
       return true;
     },
-    [haptics, language, store, flowStore, openCancellationPage],
+    [haptics, language, hideToast, store, flowStore, openCancellationPage],
   );
 }

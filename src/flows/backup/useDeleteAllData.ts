@@ -9,11 +9,13 @@ export function useDeleteAllData(): () => void {
   const { t } = useLocalization();
   const { files } = useServices();
   const { deleteAllData } = useAppActions();
-  const { showDialog } = useOverlayActions();
+  const { showDialog, hideToast } = useOverlayActions();
   const openSheet = useFlowStore((state) => state.openSheet);
 
   function deleteDataAndExports() {
     if (deleteAllData()) {
+      // The action of an earlier toast, such as Undo, would bring deleted rows back.
+      hideToast();
       // A failure is retried at the next launch.
       files.deleteTemporaryFiles().catch(() => undefined);
       showDialog({ title: t('backup.deleteAll.deleted'), actions: [{ label: t('common.ok') }] });

@@ -15,7 +15,7 @@ import { useUndoRestore } from './useUndoRestore';
 export function useRestoreOutcome(): void {
   const { t } = useLocalization();
   const { haptics } = useServices();
-  const { showDialog, showToast } = useOverlayActions();
+  const { showDialog, showToast, hideToast } = useOverlayActions();
   const showUndoToast = useUndoToast();
   const undoRestore = useUndoRestore();
   const setLockEnabled = useSetLockEnabled();
@@ -29,6 +29,8 @@ export function useRestoreOutcome(): void {
   }
 
   function offerLock() {
+    // The action of an earlier toast refers to the replaced data.
+    hideToast();
     showDialog({
       title: t('backup.lockOffer.title'),
       message: t('backup.lockOffer.message'),

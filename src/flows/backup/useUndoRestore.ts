@@ -8,7 +8,7 @@ export function useUndoRestore(): () => void {
   return () => {
     const kind = undoRestore();
     if (kind !== 'writeFailed') {
-      flowStore.setState({ restoreOutcome: { kind } });
+      flowStore.setState({ sheet: null, restoreOutcome: { kind } });
     }
   };
 }

@@ -25,13 +25,17 @@ export function CancelDateForm({ subscription, submitLabel, onSaved }: CancelDat
   const { t, formatNearDate } = useLocalization();
   const today = useAppStore(selectToday);
   const markCancelled = useMarkCancelled(subscription);
-  const [option, setOption] = useState<DateOption>(subscription.cancelDate ? 'picked' : 'today');
+  const [selectedOption, setSelectedOption] = useState<DateOption>(
+    subscription.cancelDate ? 'picked' : 'today',
+  );
   const [pickedDate, setPickedDate] = useState(subscription.cancelDate ?? today);
 
   const dayBeforeCharge = getDayBeforeNextCharge(subscription, today);
   const options: DateOption[] = dayBeforeCharge
     ? ['today', 'beforeCharge', 'picked']
     : ['today', 'picked'];
+  // `beforeCharge` can leave `options` at midnight.
+  const option = options.includes(selectedOption) ? selectedOption : 'today';
   const dates = { today, beforeCharge: dayBeforeCharge ?? today, picked: pickedDate };
   const cancelDate = dates[option];
   const label = t('cancellation.date.label');
@@ -46,7 +50,7 @@ export function CancelDateForm({ subscription, submitLabel, onSaved }: CancelDat
             t(`cancellation.date.${value}`, { date: formatNearDate(dates[value], today) })
           }
           value={option}
-          onChange={setOption}
+          onChange={setSelectedOption}
         />
         {option === 'picked' && (
           <DateField label={label} value={pickedDate} onChange={setPickedDate} />

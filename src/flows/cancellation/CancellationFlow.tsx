@@ -19,11 +19,9 @@ function CancellationQueue({ entry }: { entry: PendingCancellation }) {
   const { abandonCancellation, abandonAllCancellations } = useAppActions();
   const flowStore = useFlowStoreApi();
   const canShowSheet = useCanShowQueuedSheet();
-  const queue = useAppStore((state) => state.data.pendingCancellations);
+  const queueLength = useAppStore((state) => state.data.pendingCancellations.length);
   const subscription = useAppStore((state) => selectSubscription(state, entry.subscriptionId));
   const [finishedCount, setFinishedCount] = useState(0);
-  // The sheet must close even if clearing the stored queue fails, or it would block the app.
-  const [stoppedQueue, setStoppedQueue] = useState<PendingCancellation[] | null>(null);
 
   function advanceQueue() {
     flowStore.setState({ failedCancellationUrl: null });
@@ -38,11 +36,10 @@ function CancellationQueue({ entry }: { entry: PendingCancellation }) {
 
   function stopQueue() {
     flowStore.setState({ failedCancellationUrl: null });
-    setStoppedQueue(queue);
     abandonAllCancellations();
   }
 
-  if (subscription === null || !canShowSheet || queue === stoppedQueue) {
+  if (subscription === null || !canShowSheet) {
     return null;
   }
   return (
@@ -50,7 +47,7 @@ function CancellationQueue({ entry }: { entry: PendingCancellation }) {
       subscription={subscription}
       isPageOpened={entry.isPageOpened}
       position={finishedCount + 1}
-      totalCount={finishedCount + queue.length}
+      totalCount={finishedCount + queueLength}
       onMarked={advanceQueue}
       onSkip={skipEntry}
       onStop={stopQueue}

@@ -6,6 +6,7 @@ import { useLocalization } from '../../i18n/localization';
 import { selectSubscription } from '../../store/selectors/subscriptionSelectors';
 import { useAppStore } from '../../store/useAppStore';
 import { useFlowStore } from '../flowStore';
+import { useCloseSheetWhen } from '../useCloseSheetWhen';
 import { CancelDateForm } from './CancelDateForm';
 import { useStartCancellation } from './useStartCancellation';
 
@@ -19,6 +20,8 @@ export function MarkCancelledSheet() {
   const subscription = useAppStore((state) =>
     sheet?.kind === 'markCancelled' ? selectSubscription(state, sheet.subscriptionId) : null,
   );
+  useCloseSheetWhen(sheet?.kind === 'markCancelled' && subscription === null);
+
   if (subscription === null) {
     return null;
   }

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { useOverlayActions } from '../../components/overlays/overlayStore';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Button } from '../../components/primitives/Button';
@@ -26,18 +24,14 @@ import { selectSubscription } from '../../store/selectors/subscriptionSelectors'
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { useStartCancellation } from '../cancellation/useStartCancellation';
 import { useFlowStore } from '../flowStore';
+import { useCloseSheetWhen } from '../useCloseSheetWhen';
 
 /** Closes itself once the trial is over, for example when midnight passes while it is open. */
 export function TrialSheet({ subscriptionId }: { subscriptionId: string }) {
   const subscription = useAppStore((state) => selectSubscription(state, subscriptionId));
-  const closeSheet = useFlowStore((state) => state.closeSheet);
   const trial = subscription && isTrial(subscription) ? subscription : null;
 
-  useEffect(() => {
-    if (trial === null) {
-      closeSheet();
-    }
-  }, [trial, closeSheet]);
+  useCloseSheetWhen(trial === null);
 
   return trial && <TrialChoice trial={trial} />;
 }
@@ -71,11 +65,6 @@ function TrialChoice({ trial }: { trial: TrialSubscription }) {
     }
   }
 
-  function cancelTrial() {
-    closeSheet();
-    startCancellation(trial.id);
-  }
-
   return (
     <Sheet
       illustration={<ServiceLogo source={trial} size={64} />}
@@ -107,7 +96,7 @@ function TrialChoice({ trial }: { trial: TrialSubscription }) {
         label={t('trial.cancelTrial')}
         variant="secondary"
         icon="open-in-new"
-        onPress={cancelTrial}
+        onPress={() => startCancellation(trial.id)}
       />
     </Sheet>
   );

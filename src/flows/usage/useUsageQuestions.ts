@@ -5,6 +5,7 @@ import { useServices } from '../../services/useServices';
 import { selectSubscriptionsById } from '../../store/selectors/subscriptionSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { useFlowStore } from '../flowStore';
+import { useCloseSheetWhen } from '../useCloseSheetWhen';
 import { useAnswerToast } from './useAnswerToast';
 
 /** Steps through one question for each of `subscriptionIds`, then closes the sheet. */
@@ -19,6 +20,7 @@ export function useUsageQuestions(subscriptionIds: string[]) {
 
   const subscriptions = subscriptionIds.flatMap((id) => subscriptionsById.get(id) ?? []);
   const subscription = subscriptions[questionIndex];
+  useCloseSheetWhen(subscription === undefined);
 
   function finishQuestions(ids: string[]) {
     closeSheet();

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
@@ -6,6 +5,7 @@ import { EmptyState } from '../../components/primitives/EmptyState';
 import { Text } from '../../components/primitives/Text';
 import { TextLink } from '../../components/primitives/TextLink';
 import { sortOrderSchema } from '../../domain/settings/settingsSchema';
+import { useScreenSheet } from '../../flows/useScreenSheet';
 import { formatInteger } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
 import { selectListedSubscriptions } from '../../store/selectors/subscriptionSelectors';
@@ -18,7 +18,7 @@ export function ListTitle() {
   const { updateSettings } = useAppActions();
   const rowCount = useAppStore((state) => selectListedSubscriptions(state).length);
   const sortOrder = useAppStore((state) => state.data.settings.sortOrder);
-  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useScreenSheet<'sort'>();
   const sortLabel = t(`home.sortOrder.${sortOrder}`);
 
   if (rowCount === 0) {
@@ -43,16 +43,16 @@ export function ListTitle() {
         label={sortLabel}
         accessibilityLabel={`${t('home.sortBy')}, ${sortLabel}`}
         icon="swap-vertical"
-        onPress={() => setIsSortSheetOpen(true)}
+        onPress={() => setOpenSheet('sort')}
       />
-      {isSortSheetOpen && (
+      {openSheet && (
         <ChoiceSheet
           label={t('home.sortBy')}
           options={sortOrderSchema.options}
           getOptionLabel={(option) => t(`home.sortOrder.${option}`)}
           value={sortOrder}
           onChange={(option) => updateSettings({ sortOrder: option })}
-          onClose={() => setIsSortSheetOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </View>

@@ -1,9 +1,8 @@
-import { useState } from 'react';
-
 import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
 import type { ChoiceProps } from '../../components/primitives/ChoiceProps';
 import type { IconName } from '../../components/primitives/Icon';
 import { ListRow } from '../../components/primitives/ListRow';
+import { useScreenSheet } from '../../flows/useScreenSheet';
 import { SettingIcon } from './SettingIcon';
 
 interface ChoiceRowProps<Value extends string> extends ChoiceProps<Value> {
@@ -13,7 +12,7 @@ interface ChoiceRowProps<Value extends string> extends ChoiceProps<Value> {
 
 /** Shows a setting's current value, and opens a sheet of its options. */
 export function ChoiceRow<Value extends string>({ icon, ...choiceProps }: ChoiceRowProps<Value>) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useScreenSheet<'options'>();
   return (
     <>
       <ListRow
@@ -22,9 +21,9 @@ export function ChoiceRow<Value extends string>({ icon, ...choiceProps }: Choice
         titleVariant="rowLabel"
         value={choiceProps.getOptionLabel(choiceProps.value)}
         hasChevron
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setOpenSheet('options')}
       />
-      {isSheetOpen && <ChoiceSheet {...choiceProps} onClose={() => setIsSheetOpen(false)} />}
+      {openSheet && <ChoiceSheet {...choiceProps} onClose={() => setOpenSheet(null)} />}
     </>
   );
 }

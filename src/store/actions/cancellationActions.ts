@@ -2,19 +2,20 @@ import {
   confirmCancellation,
   markCancellationPageOpened,
   markCancelled,
-  queueCancellations,
   removePendingCancellation,
   resumeSubscription,
+  startCancellation,
   withdrawCancellation,
 } from '../../domain/data/cancellationChanges';
 import type { IsoDate } from '../../domain/dates/dateSchemas';
 import type { ActionContext, Undo } from '../actionContext';
 
-export function createCancellationActions({ writeData, writeUndoableData }: ActionContext) {
+export function createCancellationActions(context: ActionContext) {
+  const { writeData, writeUndoableData, writeDismissal } = context;
   return {
-    /** Appends the subscription to `pendingCancellations`. */
+    /** Puts the subscription first in `pendingCancellations`. */
     startCancellation: (subscriptionId: string): boolean =>
-      writeData((data) => queueCancellations(data, [{ subscriptionId, eventType: 'cancel' }])),
+      writeData((data) => startCancellation(data, subscriptionId)),
 
     markCancellationPageOpened: (subscriptionId: string): boolean =>
       writeData((data) => markCancellationPageOpened(data, subscriptionId)),
@@ -22,12 +23,12 @@ export function createCancellationActions({ writeData, writeUndoableData }: Acti
     abandonCancellation: (subscriptionId: string): boolean =>
       writeData((data) => removePendingCancellation(data, subscriptionId)),
 
-    abandonAllCancellations: (): boolean =>
-      writeData((data) => ({ ...data, pendingCancellations: [] })),
+    abandonAllCancellations: (): void =>
+      writeDismissal((data) => ({ ...data, pendingCancellations: [] })),
 
     markCancelled: (subscriptionId: string, cancelDate: IsoDate): Undo | null =>
-      writeUndoableData((data, context) =>
-        markCancelled(data, subscriptionId, cancelDate, context),
+      writeUndoableData((data, changeContext) =>
+        markCancelled(data, subscriptionId, cancelDate, changeContext),
       ),
 
     /** Records that a cancellation which was dated ahead has been carried out. */
@@ -39,6 +40,8 @@ export function createCancellationActions({ writeData, writeUndoableData }: Acti
       writeUndoableData((data) => withdrawCancellation(data, subscriptionId)),
 
     resumeSubscription: (subscriptionId: string): Undo | null =>
-      writeUndoableData((data, context) => resumeSubscription(data, subscriptionId, context)),
+      writeUndoableData((data, changeContext) =>
+        resumeSubscription(data, subscriptionId, changeContext),
+      ),
   };
 }

@@ -5,7 +5,11 @@ import type { ReviewChange } from '../../domain/suggestions/reviewChanges';
 import type { DismissedSuggestion } from '../../domain/suggestions/suggestionSchema';
 import type { ActionContext, Undo } from '../actionContext';
 
-export function createReviewActions({ writeData, writeUndoableData }: ActionContext) {
+export function createReviewActions({
+  writeData,
+  writeUndoableData,
+  writeDismissal,
+}: ActionContext) {
   return {
     hideSuggestion: (suggestion: DismissedSuggestion): boolean =>
       writeData((data) => hideSuggestion(data, suggestion)),
@@ -16,5 +20,7 @@ export function createReviewActions({ writeData, writeUndoableData }: ActionCont
     /** The undo reverts the plan switches and dequeues the cancellations that are still open. */
     applyChanges: (changes: ReviewChange[], language: Language): Undo | null =>
       writeUndoableData((data, context) => applyReviewChanges(data, changes, language, context)),
+
+    closeReviewResult: (): void => writeDismissal((data) => ({ ...data, appliedChanges: [] })),
   };
 }

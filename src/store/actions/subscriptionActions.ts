@@ -7,7 +7,6 @@ import {
   recordUsageAnswer,
 } from '../../domain/data/subscriptionChanges';
 import { updateRecord } from '../../domain/data/tableUpdates';
-import type { IsoDate } from '../../domain/dates/dateSchemas';
 import type { SubscriptionInput } from '../../domain/subscriptions/subscriptionInput';
 import {
   createSubscriptionRecord,
@@ -53,11 +52,8 @@ export function createSubscriptionActions({
     setNote: (subscriptionId: string, note: string): boolean =>
       writeData((data) => updateRecord(data, subscriptionId, (record) => ({ ...record, note }))),
 
-    /** `askedFor` is the charge date that the question named. It defaults to the next renewal. */
-    answerUsage: (subscriptionId: string, answer: UsageFrequency, askedFor?: IsoDate): boolean =>
-      writeData((data, context) =>
-        recordUsageAnswer(data, { subscriptionId, answer, askedFor }, context),
-      ),
+    answerUsage: (subscriptionId: string, answer: UsageFrequency): boolean =>
+      writeData((data, context) => recordUsageAnswer(data, { subscriptionId, answer }, context)),
 
     continueTrial: (subscriptionId: string): boolean =>
       writeData((data, context) => continueTrial(data, subscriptionId, context)),

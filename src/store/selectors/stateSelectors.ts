@@ -9,6 +9,7 @@ export const selectStatus = (state: AppStoreState) => state.data.settings.status
 export const selectIsLockEnabled = (state: AppStoreState) => state.data.settings.lockEnabled;
 export const selectIsPlus = (state: AppStoreState) => state.data.settings.plus;
 export const selectRecords = (state: AppStoreState) => state.data.subscriptions;
+export const selectAppliedChanges = (state: AppStoreState) => state.data.appliedChanges;
 export const selectUsageAnswers = (state: AppStoreState) => state.data.usageAnswers;
 
 /** The cancellation that the user is to handle now, or null if the queue is empty. */
