@@ -6,7 +6,7 @@ import type { Undo } from '../store/actionContext';
 import type { ExportKind } from './backup/buildExportFile';
 
 /** A sheet that any screen or notification can open. One is open at a time. */
-export type FlowSheet =
+type FlowSheet =
   | { kind: 'usage'; subscriptionIds: string[] }
   | { kind: 'export'; exportKind: ExportKind }
   | { kind: 'restore'; backup: Backup }

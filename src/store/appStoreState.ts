@@ -7,7 +7,7 @@ import type { NotificationPermission } from '../services/NotificationService';
  * `recovered`: the stored data was unreadable, and `data` is the last good copy.
  * `unreadable`: no copy is usable either, so `data` is empty and changes are refused.
  */
-export type StorageStatus = 'ok' | 'recovered' | 'unreadable';
+type StorageStatus = 'ok' | 'recovered' | 'unreadable';
 
 export interface AppStoreState {
   data: StoredData;

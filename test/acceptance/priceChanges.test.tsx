@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '../../src/domain/backup/backupFile';
 import { buildStoredData } from '../builders';
+import { buildBackupText, openTab, pickBackup, pressButtons } from '../dataSteps';
 import { buildCatalogUpdate, buildRecordForPlan } from '../fixtureCatalog';
 import { pressControl, pressSetting } from '../lockActions';
 import { reopenApp } from '../plusActions';
@@ -131,6 +132,25 @@ describe('with Plus', () => {
 
     expect(screen.getByText(RISE_TITLE)).toBeVisible();
     expect(services.notifications.getDelivered()).toHaveLength(1);
+  });
+
+  test('"Delete all data" removes the displayed alert', async () => {
+    const app = await renderAfterUpdate();
+    await openTab(app, 'Settings');
+
+    await pressButtons(app, 'Delete all data', 'Delete everything');
+
+    expect(app.services.notifications.getDelivered()).toEqual([]);
+  });
+
+  test('a restore and its Undo do not repeat the alert', async () => {
+    const app = await renderAfterUpdate();
+    await openTab(app, 'Settings');
+    await pickBackup(app, buildBackupText());
+
+    await pressButtons(app, 'Replace and restore', 'Undo');
+
+    expect(app.services.notifications.getDeliveryLog()).toHaveLength(1);
   });
 
   test('a fall is worded as a fall', async () => {

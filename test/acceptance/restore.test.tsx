@@ -133,6 +133,12 @@ test('a restore rebuilds the notifications', async () => {
   expect(pendingText).not.toContain('Climbing gym');
 });
 
+test('a restore rebuilds the widget', async () => {
+  const app = await restoreFromSettings();
+
+  expect(app.services.widget.getContent().totalText).toBe('¥2,400');
+});
+
 test('a backup edited to plus: true grants nothing', async () => {
   await restoreFromSettings(BACKUP_TEXT.replace('"plus": false', '"plus": true'));
 

@@ -124,3 +124,14 @@ test('an unused item that fits is dropped once a used one is', () => {
 test('an unused item is dropped, not switched', () => {
   expect(rebuild([premium], 1000, { premium: 'none' }).droppedSubscriptionIds).toEqual(['premium']);
 });
+
+test.each([
+  ['weekly', 799, 'unanswered'],
+  ['weekly', 801, 'answered'],
+  ['few', 299, 'unanswered'],
+  ['few', 301, 'answered'],
+])('a %s item at ¥%i against an unanswered one at ¥100 drops the %s', (answer, yen, expected) => {
+  const records = [buildManual('answered', yen), buildManual('unanswered', 100)];
+
+  expect(rebuild(records, yen, { answered: answer }).droppedSubscriptionIds).toEqual([expected]);
+});

@@ -23,7 +23,7 @@ interface BudgetInput {
   budgetYen: number;
 }
 
-export interface BudgetShortfall {
+interface BudgetShortfall {
   kind: 'shortfall';
   shortfallYen: number;
   keptSubscriptionIds: string[];

@@ -1,5 +1,10 @@
-import { buildSubscriptionRecord, buildUsageAnswer } from '../../../test/builders';
+import {
+  buildCatalogPlan,
+  buildSubscriptionRecord,
+  buildUsageAnswer,
+} from '../../../test/builders';
 import { buildRecordForPlan, FIXTURE_CATALOG } from '../../../test/fixtureCatalog';
+import { type Catalog, indexCatalog } from '../catalog/indexCatalog';
 import type { Status } from '../settings/settingsSchema';
 import type { SubscriptionRecord } from '../subscriptions/subscriptionSchema';
 import type { UsageFrequency } from '../usage/usageSchema';
@@ -8,11 +13,15 @@ import { buildSuggestions } from './buildSuggestions';
 /** `answer` applies to the first of `records`. */
 function listSuggestions(
   records: SubscriptionRecord[],
-  { answer, status = 'worker' }: { answer?: UsageFrequency; status?: Status } = {},
+  {
+    answer,
+    status = 'worker',
+    catalog = FIXTURE_CATALOG,
+  }: { answer?: UsageFrequency; status?: Status; catalog?: Catalog } = {},
 ) {
   const usageAnswers = answer ? [buildUsageAnswer({ subscriptionId: records[0]?.id, answer })] : [];
   const today = '2027-01-11';
-  return buildSuggestions({ records, usageAnswers, catalog: FIXTURE_CATALOG, status, today });
+  return buildSuggestions({ records, usageAnswers, catalog, status, today });
 }
 
 describe('usage answers', () => {
@@ -91,6 +100,20 @@ describe('family plans', () => {
     ]);
   });
 
+  test.each([
+    ['of another tier', { tier: 'basic' }],
+    ['with eligibility conditions', { hasEligibilityConditions: true }],
+    ['with a higher price per seat', { seats: 2 }],
+  ])('a cheaper plan %s is not the target', (_, overrides) => {
+    const fields = { serviceId: 'tunebox', kind: 'family', seats: 6, priceYen: 1200 } as const;
+    const plans = [...FIXTURE_CATALOG.plans, buildCatalogPlan({ ...fields, ...overrides })];
+    const catalog = indexCatalog({ ...FIXTURE_CATALOG, plans });
+
+    expect(listSuggestions([buildRecordForPlan('tunebox-individual')], { catalog })).toMatchObject([
+      { targetPlanId: 'tunebox-family' },
+    ]);
+  });
+
   test('none is suggested to someone on a family plan', () => {
     expect(listSuggestions([buildRecordForPlan('tunebox-family')])).toEqual([]);
   });
@@ -113,6 +136,19 @@ describe('overlaps', () => {
 
   test('a Keep item stays although it is more expensive', () => {
     expect(listOverlaps([cheap, { ...expensive, keep: true }])).toEqual([['cheap', 'expensive']]);
+  });
+
+  test('a free subscription is not dropped', () => {
+    expect(
+      listOverlaps([
+        { ...cheap, priceYen: 0 },
+        { ...expensive, keep: true },
+      ]),
+    ).toEqual([]);
+  });
+
+  test('a subscription whose plan left the catalog overlaps nothing', () => {
+    expect(listOverlaps([cheap, { ...expensive, planId: 'old' }])).toEqual([]);
   });
 
   test('two Keep items both stay', () => {

@@ -16,7 +16,7 @@ export type DismissedSuggestion = z.infer<typeof dismissedSuggestionSchema>;
 /** Why a plan is cheaper. A card for a yearly plan states the upfront price with any reason. */
 export type PlanSwitchReason = 'lowerTier' | 'student' | 'yearly' | 'rarelyUsed';
 
-export type SuggestionReason = PlanSwitchReason | 'unused' | 'family' | 'overlap';
+type SuggestionReason = PlanSwitchReason | 'unused' | 'family' | 'overlap';
 
 export interface Suggestion {
   type: SuggestionType;

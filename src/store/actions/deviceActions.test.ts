@@ -57,3 +57,14 @@ test('a change at 08:30 on the 1st in Tokyo leaves the previous month as it was'
 
   expect(select(selectMonthlyDifference)).toBe(800);
 });
+
+test('a change in a month that no refresh has seen leaves the skipped months as they were', () => {
+  const { services, actions, select } = createStoreWithHistory();
+  services.clock.setNow('2027-03-05T10:00');
+
+  actions.deleteSubscription('active');
+
+  expect(select(selectMonthSeries).map(({ totalYen }) => totalYen)).toEqual([
+    3000, 1200, 1700, 700,
+  ]);
+});
