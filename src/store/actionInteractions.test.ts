@@ -6,6 +6,7 @@ import {
 } from '../../test/fixtureCatalog';
 import { selectMonthSeries } from './selectors/historySelectors';
 import { selectMonthlyTotal, selectSubscription } from './selectors/subscriptionSelectors';
+import { selectSuggestions } from './selectors/suggestionSelectors';
 import { selectLatestAnswers } from './selectors/usageSelectors';
 
 const ID = 'video';
@@ -40,6 +41,15 @@ describe('a plan switch', () => {
     switchPlan('streamly-yearly');
 
     expect(getSubscription().nextChargeDate).toBe(expected);
+  });
+
+  test('that follows the answer few leaves no suggestion to cancel', () => {
+    const { actions, switchPlan, select } = createStore();
+    actions.answerUsage(ID, 'few');
+
+    switchPlan('streamly-basic');
+
+    expect(select(selectSuggestions)).toEqual([]);
   });
 
   test('within a cycle in February keeps the charge day 31', () => {

@@ -29,6 +29,18 @@ test('a student in a trial is offered the cheaper student plan', () => {
   expect(findCheaperStudentPlan(record, FIXTURE_CATALOG, 'student')?.id).toBe('tunebox-student');
 });
 
+test('a student plan of another tier is not offered for a trial', () => {
+  const student = buildCatalogPlan({ serviceId: 'streamly', priceYen: 600, kind: 'student' });
+  const catalog = indexCatalog({
+    ...FIXTURE_CATALOG_FILE,
+    plans: [...FIXTURE_CATALOG.plans, student],
+  });
+
+  expect(
+    findCheaperStudentPlan(buildRecordForPlan('streamly-premium'), catalog, 'student'),
+  ).toBeNull();
+});
+
 test("a higher tier's discounted plan is not called a lower tier", () => {
   const basic = buildCatalogPlan({ tier: 'basic', priceYen: 800 });
   const premium = buildCatalogPlan({ tier: 'premium', priceYen: 1200 });

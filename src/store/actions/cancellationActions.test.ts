@@ -63,6 +63,15 @@ describe('the cancellation question', () => {
 });
 
 describe('markCancelled', () => {
+  test('keeps the confirmation when a later date is moved', () => {
+    const subscriptions = [{ ...record, cancelDate: '2027-01-19', isCancellationConfirmed: true }];
+    const { actions, getData } = createTestStore({ subscriptions });
+
+    actions.markCancelled(ID, '2027-01-18');
+
+    expect(getData().subscriptions).toMatchObject([{ isCancellationConfirmed: true }]);
+  });
+
   test('writes a cancel event that saves the monthly price', () => {
     const { actions, getData } = createStore();
 
