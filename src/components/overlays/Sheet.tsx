@@ -7,13 +7,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useId, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles } from '../../theme/createUseStyles';
 import { GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
+import { useIsContentHidden } from './contentVisibility';
 import { useOverlayActions } from './overlayStore';
 import { useBackPress } from './useBackPress';
 import { useIsTouchBlocked } from './useIsTouchBlocked';
@@ -41,6 +42,7 @@ export function Sheet({ illustration, title, message, onClose, stepKey, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { registerSheet } = useOverlayActions();
+  const isContentHidden = useIsContentHidden();
   const isTouchBlocked = useIsTouchBlocked(stepKey);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   // The portal host sets no keys, so a sheet that replaces a closed one would inherit its position.
@@ -54,6 +56,12 @@ export function Sheet({ illustration, title, message, onClose, stepKey, children
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [stepKey]);
+  // The focus stays on a button when a step replaces the content, so the new title is announced.
+  useEffect(() => {
+    if (!isContentHidden) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [title, isContentHidden]);
 
   return (
     <Portal>
