@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './Unsubscribe';
 
-export interface PlusProduct {
+interface PlusProduct {
   /** The price as the store formats it for the user's storefront. */
   displayPrice: string;
 }

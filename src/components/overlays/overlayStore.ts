@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { createRequiredContext } from '../../createRequiredContext';
 import type { ButtonVariant } from '../primitives/Button';
 
-export interface DialogAction {
+interface DialogAction {
   label: string;
   variant?: ButtonVariant;
   /** Runs after the dialog has closed. */
