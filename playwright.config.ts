@@ -36,7 +36,8 @@ export default defineConfig({
     },
   ],
   webServer: [
-    { command: `vite --port ${devServerPort} --strictPort`, port: devServerPort },
+    // With a stale dependency cache and no --force, Vite fails the first test's requests.
+    { command: `vite --force --port ${devServerPort} --strictPort`, port: devServerPort },
     {
       command: `vite build --logLevel error && vite preview --port ${buildPort} --strictPort`,
       port: buildPort,

@@ -5,8 +5,8 @@ import type { UrlParameters } from '../../dev/browser/urlParameters';
 import type { Language } from '../../src/domain/settings/settingsSchema';
 import { createLocalization } from '../../src/i18n/localization';
 
-/** Tall enough that a step finds a row of a virtualized list without scrolling. */
-const STEP_VIEWPORT = { width: 390, height: 2000 };
+/** The narrowest phone, and tall enough that a virtualized list mounts the rows that steps press. */
+const STEP_VIEWPORT = { width: 320, height: 2000 };
 
 export type Step = (page: Page, t: TFunction) => Promise<unknown>;
 

@@ -7,5 +7,5 @@ export const addPlan = {
   useListedPrice: 'Use the listed price',
   ownPrice: 'Your price',
   duplicateTitle: 'You already have {{name}}',
-  duplicateMessage: 'Paying for it twice? Saving adds another.',
+  duplicateMessage: 'Saving adds a second subscription.',
 } as const;

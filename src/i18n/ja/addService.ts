@@ -8,6 +8,6 @@ export const addService: Translation<typeof en> = {
   sections: { popular: '人気', all: 'すべてのサービス', results: '検索結果' },
   notListed: '一覧にないサービス',
   noResultsTitle: '見つかりませんでした',
-  noResultsMessage: '「{{query}}」は一覧にありませんが、手入力で登録できます。',
+  noResultsMessage: '「{{query}}」は一覧にありません。\n手入力で追加できます。',
   addManually: '手入力で追加',
 };

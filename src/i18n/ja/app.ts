@@ -6,5 +6,5 @@ export const app: Translation<typeof en> = {
   tabWithSuggestions: '{{tab}}、提案{{count}}件',
   addSubscription: 'サブスクを追加',
   crashTitle: '問題が発生しました',
-  crashMessage: '登録したサブスクはこの端末に残っています。もう一度試すとホームに戻ります。',
+  crashMessage: '登録したサブスクは保存されています。\nもう一度試すとホームに戻ります。',
 };

@@ -12,7 +12,7 @@ export const budget: Translation<typeof en> = {
   invalid: '1〜{{maxAmount}}の整数で入力してください',
   trialsCounted: '無料体験は終了後の料金で計算します。',
   endingLeftOut: '解約予定のサブスクは含みません。',
-  shortfallTitle: 'キープだけで予算を超えています',
+  shortfallTitle: 'キープだけで予算オーバー',
   shortfallMessage: '予算を{{amount}}上回っています。予算を増やすか、キープを外してください。',
   fitsTitle: 'すべて予算内です',
   fitsMessage: 'この予算なら変更は必要ありません。',
@@ -36,12 +36,13 @@ export const budget: Translation<typeof en> = {
   },
   was: '変更前 {{amount}}',
   empty: {
-    title: '対象のサブスクがありません',
+    title: 'まだサブスクがありません',
     message: 'サブスクを登録すると、予算に収まる組み合わせを提案します。',
   },
   locked: {
     title: '予算を決めるだけ。',
-    message: 'よく使うものを優先し、安いプランも探して組み直します。キープしたものは必ず残ります。',
+    message:
+      'よく使うものを優先し、安いプランも探して組み直します。\nキープしたものは必ず残ります。',
     example: '予算が月{{amount}}なら',
     subscriptionCount: '{{count}}件',
     unlock: 'Plusで使う',

@@ -16,7 +16,7 @@ export const cancellation: Translation<typeof en> = {
   },
   openFailed: {
     title: 'ページを開けませんでした',
-    message: '{{name}}の解約ページのURLを確認するか、別の方法で手続きしてください。',
+    message: '{{name}}のURLを確認するか、\n別の方法で手続きしてください。',
   },
   mark: {
     title: '{{name}}の解約を記録',

@@ -5,7 +5,7 @@ export const lock: Translation<typeof en> = {
   title: 'Senteiはロック中',
   message: 'サブスクを見るには、ロックを解除してください。',
   unlock: 'ロックを解除',
-  unlockFailed: '認証できませんでした。もう一度試すか、パスコードで解除してください。',
+  unlockFailed: '認証できませんでした。\n再認証かパスコードで解除してください。',
   unlockPrompt: 'Senteiのロックを解除',
   enablePrompt: 'ロックをオンにします',
   disablePrompt: 'ロックをオフにします',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const recovery: Translation<typeof en> = {
   title: 'データを読み込めません',
   message:
-    '端末に保存されたデータが破損しています。データは削除せずに残してあります。バックアップがあれば、復元して続きから使えます。',
+    '保存されたデータが破損しています。\nデータは削除せずに残してあります。\nバックアップがあれば復元できます。',
   startEmpty: '最初から始める',
   startEmptyTitle: '最初から始めますか？',
   startEmptyMessage:

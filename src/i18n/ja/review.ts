@@ -47,18 +47,18 @@ export const review: Translation<typeof en> = {
     each: '1人あたり月{{amount}}',
   },
   checkIn: {
-    title: '{{count}}件の利用状況をチェック',
-    message: '1件1タップでムダを見つけます',
+    title: '{{count}}件の利用状況を確認',
+    message: '1件1タップで完了',
     start: '始める',
     startFirst: '節約できるか調べる',
   },
   empty: {
-    title: '見直すサブスクはまだありません',
+    title: 'まだサブスクがありません',
     message: 'サブスクを登録すると、安いプランや重複、使っていないサービスを見つけます。',
     add: '最初のサブスクを追加',
   },
   noSuggestions: {
-    title: 'ムダは見つかりませんでした',
+    title: 'ムダはありません',
     message: '今は提案がありません。利用状況に答えるたびに、あらためてチェックします。',
   },
   allHidden: {
@@ -75,7 +75,7 @@ export const review: Translation<typeof en> = {
     },
   },
   result: {
-    title: '年間{{amount}}の節約になります',
+    title: '年間{{amount}}の節約',
     cancelledCount: '解約{{count}}件',
     switchedCount: 'プラン変更{{count}}件',
     newTotal: '新しい月額合計',

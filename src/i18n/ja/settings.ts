@@ -3,13 +3,13 @@ import type { Translation } from '../Translation';
 
 export const settings: Translation<typeof en> = {
   plusTitle: 'Sentei Plus',
-  plusOffer: '買い切りで、ずっと使えます',
+  plusOffer: '買い切りでずっと使える',
   plusOwned: 'ご購入ありがとうございます',
   status: 'ご職業',
   notifications: '通知',
-  permissionTitle: '通知がオフになっています',
-  permissionMessage: 'お知らせを受け取るには、端末で通知を許可してください。',
-  permissionAction: '許可',
+  permissionTitle: '通知がオフです',
+  permissionMessage: '端末の設定で通知を許可してください',
+  permissionAction: 'オンにする',
   notify: {
     usage: '利用状況の確認',
     trial: '無料体験の終了',

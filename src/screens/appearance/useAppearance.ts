@@ -63,7 +63,7 @@ export function useAppearance() {
         message: t('appearance.mayCloseMessage'),
         actions: [
           { label: t('appearance.changeIcon'), onPress: () => void switchIcon(nextIconName) },
-          { label: t('common.notNow'), variant: 'secondary' },
+          { label: t('common.notNow'), variant: 'mutedText' },
         ],
       });
     } else {
