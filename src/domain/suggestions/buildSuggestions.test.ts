@@ -114,6 +114,17 @@ describe('family plans', () => {
     ]);
   });
 
+  test('the saving is rounded like the share that a switch stores', () => {
+    // A seat costs ¥1,205.50 a year, which is stored as ¥1,206 and counts as ¥101 a month.
+    const fields = { serviceId: 'newsly', kind: 'family', cycle: 'year', seats: 4 } as const;
+    const plans = [...FIXTURE_CATALOG.plans, buildCatalogPlan({ ...fields, priceYen: 4822 })];
+    const catalog = indexCatalog({ ...FIXTURE_CATALOG, plans });
+
+    expect(listSuggestions([buildRecordForPlan('newsly-standard')], { catalog })).toMatchObject([
+      { type: 'family', savingYenMonthly: 500 - 101 },
+    ]);
+  });
+
   test('none is suggested to someone on a family plan', () => {
     expect(listSuggestions([buildRecordForPlan('tunebox-family')])).toEqual([]);
   });

@@ -10,6 +10,7 @@ import { getMonthlyEquivalent } from '../subscriptions/totals';
 import { findLatestAnswers } from '../usage/usageAnswers';
 import type { UsageAnswer } from '../usage/usageSchema';
 import { findCheaperPlan, getPlanSwitchReason, listEligiblePlans } from './eligiblePlans';
+import { getSharePrice } from './familyShares';
 import type { Suggestion } from './suggestionSchema';
 
 export interface SuggestionInputs {
@@ -43,8 +44,8 @@ function isRarelyUsed(record: SubscriptionRecord, latestAnswer: UsageAnswer | un
   );
 }
 
-function getMonthlyPricePerSeat({ priceYen, seats, cycle }: CatalogPlan): number {
-  return getMonthlyEquivalent({ priceYen: priceYen / seats, cycle });
+function getMonthlyPricePerSeat(plan: CatalogPlan): number {
+  return getMonthlyEquivalent(getSharePrice(plan, plan.seats));
 }
 
 function suggestFamilyPlan(
