@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { httpsUrlSchema, nameSchema, noteSchema } from './fieldSchemas';
+import { httpsUrlSchema, nameSchema } from './fieldSchemas';
 import { parseYenAmount, parseYenInput } from './parseYenInput';
 
 /** The `message` of every issue that these schemas report. Forms translate it. */
@@ -11,7 +11,6 @@ export type FieldErrorCode =
   | 'budgetZero'
   | 'nameRequired'
   | 'nameTooLong'
-  | 'noteTooLong'
   | 'urlInvalid';
 
 // The scheme and the host are case-insensitive and may be typed in full width. The path is not.
@@ -48,12 +47,6 @@ export const nameFieldSchema = z
     (text, context) =>
       nameSchema.safeParse(text).data ??
       rejectField(context, text.trim() === '' ? 'nameRequired' : 'nameTooLong'),
-  );
-
-export const noteFieldSchema = z
-  .string()
-  .transform(
-    (text, context) => noteSchema.safeParse(text).data ?? rejectField(context, 'noteTooLong'),
   );
 
 /** Text to an https URL, or to null if the text is blank. */

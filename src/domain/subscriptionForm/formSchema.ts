@@ -25,7 +25,7 @@ import {
 
 export const MAX_CHARGE_DAY = 31;
 
-export type FormErrorCode = Exclude<FieldErrorCode, 'budgetZero' | 'noteTooLong'> | 'trialEndPast';
+export type FormErrorCode = Exclude<FieldErrorCode, 'budgetZero'> | 'trialEndPast';
 
 /** What the form's values are interpreted against. */
 export interface FormEnvironment {
