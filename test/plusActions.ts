@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from './lockActions';
-import type { renderApp } from './renderApp';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import { pressControl } from './appActions';
+import type { RenderedApp } from './renderApp';
 
 export function queryAdBanner() {
   return screen.queryByRole('button', { name: /^Ad,/ });
@@ -15,9 +13,4 @@ export function pressAdBanner(app: RenderedApp) {
 
 export function pressBuy(app: RenderedApp) {
   return pressControl(app, 'button', 'Buy for ¥480');
-}
-
-export async function reopenApp(app: RenderedApp) {
-  await app.enterBackground();
-  await app.enterForeground();
 }

@@ -70,6 +70,8 @@ export async function actOnDevice(action: () => unknown): Promise<void> {
   await advanceTimers();
 }
 
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
 /** Launches the whole app on the fakes and resolves once it has settled. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const services = 'services' in options ? options.services : createTestServices(options);

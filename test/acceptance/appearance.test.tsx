@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, pressSetting } from '../lockActions';
+import { pressControl, pressSetting } from '../appActions';
 import { pressBuy } from '../plusActions';
 import { actOnDevice, createTestServices, renderApp } from '../renderApp';
 

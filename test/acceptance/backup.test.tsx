@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButtons } from '../appActions';
 import { buildSubscriptionRecord } from '../builders';
-import { openTab, pressButtons } from '../dataSteps';
 import { renderApp } from '../renderApp';
 
 const subscriptions = [buildSubscriptionRecord({ customName: 'Climbing gym' })];

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBundledAdService } from '../../src/services/createBundledAdService';
+import { pressControl, pressSetting, reopenApp } from '../appActions';
 import { buildStoredData, buildSubscriptionRecord } from '../builders';
-import { pressControl, pressSetting } from '../lockActions';
-import { pressAdBanner, pressBuy, queryAdBanner, reopenApp } from '../plusActions';
+import { pressAdBanner, pressBuy, queryAdBanner } from '../plusActions';
 import { actOnDevice, createTestServices, renderApp } from '../renderApp';
 
 const PLUS_DATA = { settings: { plus: true } };

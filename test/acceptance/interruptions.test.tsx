@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBackupText, pickBackup } from '../backupActions';
 import { buildSubscriptionRecord, buildUsageAnswer } from '../builders';
-import { buildBackupText, pickBackup } from '../dataSteps';
 import { buildRecordForPlan } from '../fixtureCatalog';
 import { actOnDevice } from '../renderApp';
 import { renderAppWithSteps } from './reviewSteps';

@@ -2,11 +2,10 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { App } from '../../src/App';
+import { pressControl, pressSetting } from '../appActions';
 import {
   lockApp,
   LOCKED_DATA,
-  pressControl,
-  pressSetting,
   queryLockScreen,
   querySettingsTab,
   renderWithLock,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, pressSetting, queryLockScreen } from '../lockActions';
+import { pressControl, pressSetting } from '../appActions';
+import { queryLockScreen } from '../lockActions';
 import { renderApp } from '../renderApp';
 
 describe('the lock toggle', () => {

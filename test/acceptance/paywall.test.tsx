@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, pressSetting } from '../lockActions';
+import { pressControl, pressSetting } from '../appActions';
 import { pressAdBanner, pressBuy, queryAdBanner } from '../plusActions';
 import { actOnDevice, advanceTimers, renderApp } from '../renderApp';
 

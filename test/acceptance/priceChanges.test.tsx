@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '../../src/domain/backup/backupFile';
+import { openTab, pressButtons, pressControl, pressSetting, reopenApp } from '../appActions';
+import { buildBackupText, pickBackup } from '../backupActions';
 import { buildStoredData } from '../builders';
-import { buildBackupText, openTab, pickBackup, pressButtons } from '../dataSteps';
 import { buildCatalogUpdate, buildRecordForPlan } from '../fixtureCatalog';
-import { pressControl, pressSetting } from '../lockActions';
-import { reopenApp } from '../plusActions';
 import { actOnDevice, createTestServices, renderApp } from '../renderApp';
 
 const PLAN_ID = 'streamly-standard';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButtons } from '../appActions';
+import { buildBackupText, pickBackup } from '../backupActions';
 import { buildSubscriptionRecord } from '../builders';
-import { buildBackupText, openTab, pickBackup, pressButtons } from '../dataSteps';
 import { advanceTimers, createTestServices, renderApp } from '../renderApp';
 
 const CORRUPT_TEXT = '{"formatVersion":1,"subscriptions":[{"savedName":"Clim';

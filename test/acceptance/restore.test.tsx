@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButtons } from '../appActions';
+import { buildBackupText, pickBackup } from '../backupActions';
 import { buildReviewEvent, buildSubscriptionRecord, buildUsageAnswer } from '../builders';
-import { buildBackupText, openTab, pickBackup, pressButtons } from '../dataSteps';
 import { renderApp } from '../renderApp';
 
 const currentRecord = buildSubscriptionRecord({ customName: 'Climbing gym' });
