@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-
+import { toIsoDate } from '../../src/domain/dates/calendar';
 import type { WidgetContent, WidgetTimeline } from '../../src/domain/widget/widgetTimeline';
 import type { ClockService } from '../../src/services/ClockService';
 import type { WidgetService } from '../../src/services/WidgetService';
@@ -22,7 +21,7 @@ export function createFakeWidget(device: FakeDevice, clock: ClockService): FakeW
     },
     getTimeline: () => device.getState().widgetTimeline,
     getContent() {
-      const today = dayjs(clock.getNow()).format('YYYY-MM-DD');
+      const today = toIsoDate(clock.getNow());
       const entries = device.getState().widgetTimeline?.entries ?? [];
       const currentEntry = entries.filter((entry) => entry.date <= today).at(-1) ?? entries[0];
       return currentEntry?.content ?? null;

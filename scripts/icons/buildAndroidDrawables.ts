@@ -1,7 +1,7 @@
 import { accentColorSchema, DEFAULT_SETTINGS } from '../../src/domain/settings/settingsSchema';
+import { ANDROID_RESOURCE_DIRECTORY } from '../native/projectFiles';
 import type { AppMark, Gradient } from './parseAppMark';
 
-const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const XML_HEADER = `<?xml version="1.0" encoding="utf-8"?>
 <!-- Generated from assets/appMark.svg by \`npm run icons:build\`. -->`;
 const ANDROID_NAMESPACE = 'xmlns:android="http://schemas.android.com/apk/res/android"';
@@ -64,5 +64,7 @@ export function buildAndroidDrawables(mark: AppMark): Map<string, string> {
       formatAdaptiveIcon(mark.gradients[accentColor]),
     ]),
   ];
-  return new Map(drawables.map(([name, xml]) => [`${RESOURCE_DIRECTORY}/${name}.xml`, xml]));
+  return new Map(
+    drawables.map(([name, xml]) => [`${ANDROID_RESOURCE_DIRECTORY}/${name}.xml`, xml]),
+  );
 }

@@ -7,7 +7,7 @@ import { NotificationRouter } from './notifications/NotificationRouter';
 import { TrialSheet } from './trial/TrialSheet';
 import { UsageSheet } from './usage/UsageSheet';
 
-/** What spans screens. Mounted once, above the navigator. */
+/** The flows that span screens. Mounted once, above the navigator. */
 export function Flows() {
   const sheet = useFlowStore((state) => state.sheet);
   return (

@@ -17,7 +17,7 @@ import { preserveUnreadableData, saveText } from './persistence';
 /** Reverts one action and keeps later changes. Returns false if it could not be saved. */
 export type Undo = () => boolean;
 
-/** What every action topic is built on. */
+/** The store access and write functions that every group of actions receives. */
 export interface ActionContext extends Pick<StoreApi<AppStoreState>, 'getState' | 'setState'> {
   storage: StorageService;
   clock: ClockService;
@@ -59,7 +59,7 @@ export function createActionContext(
   /** Returns the data that was written, or null on failure. */
   function commitChange(change: DataChange): StoredData | null {
     const { data, storageStatus } = getState();
-    // Only syncs write while the recovery screen shows, so the refusal is not reported.
+    // `data` is empty in this state, and saving it would overwrite the unreadable text.
     if (storageStatus === 'unreadable') {
       return null;
     }

@@ -6,7 +6,7 @@ import { useStorageSync } from './useStorageSync';
 import { useTodaySync } from './useTodaySync';
 import { useWidgetSync } from './widget/useWidgetSync';
 
-/** Keeps the device and the store in step. Mounted once; it draws nothing. */
+/** Synchronizes the device with the store. Mounted once; it renders nothing. */
 export function DeviceSync() {
   useTodaySync();
   useStorageSync();

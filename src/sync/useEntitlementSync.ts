@@ -13,8 +13,9 @@ export function useEntitlementSync(): void {
 
   // Google Play sends no event for a refund, so each foreground queries the store.
   useForegroundEffect(() => {
+    const applyAnswer = startEntitlementUpdate();
     // A rejection means that the store has no definite answer, which changes nothing.
-    purchases.isPlus().then(startEntitlementUpdate(), () => undefined);
+    purchases.isPlus().then(applyAnswer, () => undefined);
   }, isStorageReadable);
 
   useEffect(

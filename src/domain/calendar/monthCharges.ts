@@ -48,7 +48,7 @@ function isBeforeTrialEnd({ record, date }: Charge): boolean {
   return record.trialEndDate !== null && date < record.trialEndDate;
 }
 
-/** Resuming clears `cancelDate`, so the event is the only trace of the cancelled period. */
+/** Resuming clears `cancelDate`, so the event is the only record of the cancelled period. */
 function isInCancelledPeriod(date: IsoDate, { at, resumedAt }: ReviewEvent): boolean {
   return resumedAt !== null && toIsoDate(at) <= date && date < toIsoDate(resumedAt);
 }

@@ -95,9 +95,11 @@ export function getAnchorForChargeDay(
   billingProvider: BillingProvider | null,
   today: IsoDate,
 ): IsoDate {
-  const direction = billingProvider === 'google' ? 1 : -1;
-  const isInCurrentMonth = (day - getDayOfMonth(today)) * direction >= 0;
-  const month = addMonths(toMonthKey(today), isInCurrentMonth ? 0 : direction);
+  const isGooglePlay = billingProvider === 'google';
+  const currentDay = getDayOfMonth(today);
+  const isInCurrentMonth = isGooglePlay ? day >= currentDay : day <= currentDay;
+  const monthStep = isGooglePlay ? 1 : -1;
+  const month = addMonths(toMonthKey(today), isInCurrentMonth ? 0 : monthStep);
   // Both neighbours of a short month have 31 days.
-  return getDateInMonth(day <= countDaysInMonth(month) ? month : addMonths(month, direction), day);
+  return getDateInMonth(day <= countDaysInMonth(month) ? month : addMonths(month, monthStep), day);
 }

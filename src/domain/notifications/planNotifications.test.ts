@@ -105,7 +105,7 @@ describe('upcoming', () => {
 });
 
 describe('the limit', () => {
-  test('leaves a list of exactly 48 uncut', () => {
+  test('does not truncate a list of exactly 48', () => {
     const { upcoming } = buildPlan({ subscriptions: buildRecords(4) });
 
     expect(listKinds(upcoming)).toEqual(Array(MAX_NOTIFICATION_COUNT).fill('usage'));
@@ -128,7 +128,7 @@ describe('the limit', () => {
     ]);
   });
 
-  test('ends a cut list with the prompt, at the time of the earliest omitted question', () => {
+  test('ends a truncated list with the prompt, at the time of the earliest omitted question', () => {
     const { upcoming } = buildPlan({ subscriptions: buildRecords(10) });
 
     expect(upcoming.slice(MAX_NOTIFICATION_COUNT - 1)).toEqual([

@@ -4,6 +4,7 @@ import { idSchema } from '../input/fieldSchemas';
 
 export const suggestionTypeSchema = z.enum(['cancel', 'cheaperPlan', 'overlap', 'family']);
 
+/** The stored form of a hidden suggestion. */
 export const dismissedSuggestionSchema = z.object({
   subscriptionId: idSchema,
   type: suggestionTypeSchema,

@@ -1,7 +1,7 @@
 import type { ReviewChange } from './reviewChanges';
 import type { ResolvedSuggestion } from './suggestionLists';
 
-/** The ticked suggestion of each subscription id, so that a subscription has at most one. */
+/** The selected suggestion of each subscription id, so that a subscription has at most one. */
 export type SuggestionSelection = ReadonlyMap<string, { key: string; shareCount: number | null }>;
 
 export const EMPTY_SELECTION: SuggestionSelection = new Map();
@@ -14,7 +14,7 @@ export function isSuggestionSelected(
 }
 
 /**
- * Ticks `suggestion` in place of any other for its subscription, or unticks it.
+ * Selects `suggestion` in place of any other for its subscription, or deselects it.
  * `shareCount` applies to a family suggestion and defaults to the plan's `seats`.
  */
 export function toggleSuggestion(
@@ -31,7 +31,7 @@ export function toggleSuggestion(
   return nextSelection;
 }
 
-/** Returns the `shareCount` that `suggestion` was ticked with, or null. */
+/** Returns the `shareCount` that `suggestion` was selected with, or null. */
 export function getShareCount(
   selection: SuggestionSelection,
   suggestion: ResolvedSuggestion,
@@ -57,9 +57,9 @@ export function toReviewChange(
 }
 
 /**
- * Lists the changes for the ticked ones among the current `suggestions`. A tick whose suggestion
- * is gone has no effect. So both sides of an overlap are never cancelled together: once the side
- * that stays gets a `cancel` suggestion, no overlap names it.
+ * Lists the changes of the selected `suggestions`, and ignores an entry of `selection` whose
+ * suggestion no longer exists. So both sides of an overlap are never cancelled together: once the
+ * retained side gets a `cancel` suggestion, no overlap names it.
  */
 export function listSelectedChanges(
   suggestions: ResolvedSuggestion[],

@@ -10,7 +10,7 @@ import { useCloseSheetWhen } from '../useCloseSheetWhen';
 import { CancelDateForm } from './CancelDateForm';
 import { useStartCancellation } from './useStartCancellation';
 
-/** The `markCancelled` flow sheet. It draws nothing while another kind of sheet is open. */
+/** The `markCancelled` flow sheet. It renders nothing while another kind of sheet is open. */
 export function MarkCancelledSheet() {
   const { t } = useLocalization();
   const { getName } = useDisplayNames();

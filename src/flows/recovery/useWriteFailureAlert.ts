@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useOverlayActions } from '../../components/overlays/overlayStore';
+import type { IsoDate } from '../../domain/dates/dateSchemas';
 import { useLocalization } from '../../i18n/localization';
+import { selectToday } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 
 /**
@@ -13,8 +15,8 @@ export function useWriteFailureAlert(): void {
   const { showDialog, showToast } = useOverlayActions();
   const { dismissWriteFailure } = useAppActions();
   const hasWriteFailed = useAppStore((state) => state.hasWriteFailed);
-  const today = useAppStore((state) => state.today);
-  const lastDialogDateRef = useRef<string>(null);
+  const today = useAppStore(selectToday);
+  const lastDialogDateRef = useRef<IsoDate>(null);
 
   const reportFailure = useEffectEvent(() => {
     if (lastDialogDateRef.current === today) {

@@ -6,7 +6,7 @@ import {
 
 const rejectWithStoreError = () => rejectWithCode('E_STORE');
 
-function setUpService(overrides = {}) {
+function createAdapter(overrides = {}) {
   resetNativeRuntime('ios');
   const listeners = new Set();
   const nativeModule = {
@@ -28,16 +28,16 @@ function setUpService(overrides = {}) {
 }
 
 test('observes store transactions from its creation', () => {
-  expect(setUpService().nativeModule.startObserving).toHaveBeenCalledTimes(1);
+  expect(createAdapter().nativeModule.startObserving).toHaveBeenCalledTimes(1);
 });
 
 describe('getProduct', () => {
   test('resolves the price as the store formats it', async () => {
-    expect(await setUpService().service.getProduct()).toEqual({ displayPrice: '¥980' });
+    expect(await createAdapter().service.getProduct()).toEqual({ displayPrice: '¥980' });
   });
 
   test('rejects on a store error', async () => {
-    const { service } = setUpService({ getDisplayPrice: rejectWithStoreError });
+    const { service } = createAdapter({ getDisplayPrice: rejectWithStoreError });
 
     await expect(service.getProduct()).rejects.toThrow('E_STORE');
   });
@@ -50,13 +50,13 @@ describe('buy', () => {
     ['pending', 'pending'],
     ['unknown', 'failed'],
   ])('maps the outcome %s to %s', async (outcome, expectedResult) => {
-    const { service } = setUpService({ purchase: async () => outcome });
+    const { service } = createAdapter({ purchase: async () => outcome });
 
     expect(await service.buy()).toBe(expectedResult);
   });
 
   test('resolves failed on a store error', async () => {
-    const { service } = setUpService({ purchase: rejectWithStoreError });
+    const { service } = createAdapter({ purchase: rejectWithStoreError });
 
     expect(await service.buy()).toBe('failed');
   });
@@ -67,13 +67,13 @@ describe('restore', () => {
     [true, 'restored'],
     [false, 'nothing'],
   ])('maps the entitlement %s to %s', async (isEntitled, expectedResult) => {
-    const { service } = setUpService({ restoreEntitlement: async () => isEntitled });
+    const { service } = createAdapter({ restoreEntitlement: async () => isEntitled });
 
     expect(await service.restore()).toBe(expectedResult);
   });
 
   test('resolves failed on a store error', async () => {
-    const { service } = setUpService({ restoreEntitlement: rejectWithStoreError });
+    const { service } = createAdapter({ restoreEntitlement: rejectWithStoreError });
 
     expect(await service.restore()).toBe('failed');
   });
@@ -81,7 +81,7 @@ describe('restore', () => {
 
 describe('isPlus', () => {
   test('resolves true from the on-device record while the store is unreachable', async () => {
-    const { service } = setUpService({
+    const { service } = createAdapter({
       checkEntitlement: async () => true,
       getDisplayPrice: rejectWithStoreError,
     });
@@ -90,11 +90,11 @@ describe('isPlus', () => {
   });
 
   test('resolves false for an empty record while the store is reachable', async () => {
-    expect(await setUpService().service.isPlus()).toBe(false);
+    expect(await createAdapter().service.isPlus()).toBe(false);
   });
 
   test('rejects for an empty record while the store is unreachable', async () => {
-    const { service } = setUpService({ getDisplayPrice: rejectWithStoreError });
+    const { service } = createAdapter({ getDisplayPrice: rejectWithStoreError });
 
     await expect(service.isPlus()).rejects.toThrow('E_STORE');
   });
@@ -102,12 +102,12 @@ describe('isPlus', () => {
   test('includes a purchase that completes during the request', async () => {
     const checkEntitlement = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
 
-    expect(await setUpService({ checkEntitlement }).service.isPlus()).toBe(true);
+    expect(await createAdapter({ checkEntitlement }).service.isPlus()).toBe(true);
   });
 });
 
 test('onEntitlementChange forwards events until it is unsubscribed', () => {
-  const { service, emitEntitlement } = setUpService();
+  const { service, emitEntitlement } = createAdapter();
   const handler = jest.fn();
 
   const unsubscribe = service.onEntitlementChange(handler);

@@ -37,7 +37,7 @@ describe('the cancellation question', () => {
     expect(getData().pendingCancellations).toHaveLength(1);
   });
 
-  test('leaves no trace when abandoned', () => {
+  test('leaves the data unchanged when abandoned', () => {
     const { actions, getData } = createStore();
     const dataBefore = getData();
     actions.startCancellation(ID);

@@ -59,7 +59,7 @@ test('a student plan is suggested only while the status is student', () => {
   expect(listReasons()).not.toContain('student');
 });
 
-test('ticking a suggestion unticks the other one of its subscription', () => {
+test('selecting a suggestion deselects the other one of its subscription', () => {
   const suggestions = createStore()
     .select(selectSuggestions)
     .filter(({ subscriptionId }) => subscriptionId === 'video');
@@ -69,7 +69,7 @@ test('ticking a suggestion unticks the other one of its subscription', () => {
   ]);
 });
 
-test('toggling a suggestion twice unticks it', () => {
+test('toggling a suggestion twice deselects it', () => {
   const suggestions = createStore().select(selectSuggestions).slice(0, 1);
 
   expect(toggleAll([...suggestions, ...suggestions])).toEqual(EMPTY_SELECTION);
@@ -88,7 +88,7 @@ test('the projection uses the family share count and the real yearly price', () 
   });
 });
 
-test('a ticked overlap lapses when the subscription that stays gets a cancel suggestion', () => {
+test('a selected overlap is ignored once the retained subscription gets a cancel suggestion', () => {
   const { actions, select } = createTestStore({
     subscriptions: [
       buildRecordForPlan('tunebox-individual', { id: 'retained' }),
@@ -103,7 +103,7 @@ test('a ticked overlap lapses when the subscription that stays gets a cancel sug
   expect(listSelectedChanges(select(selectSuggestions), selection)).toEqual([]);
 });
 
-test('the projected total equals the total once every ticked suggestion is carried out', () => {
+test('the projected total equals the total once every selected suggestion is applied', () => {
   const entryArbitrary = fc.record({
     record: recordArbitrary,
     answer: fc.constantFrom('weekly', 'few', 'none'),
@@ -113,7 +113,7 @@ test('the projected total equals the total once every ticked suggestion is carri
       fc.array(entryArbitrary, { minLength: 4 }),
       fc.infiniteStream(fc.boolean()),
       fc.integer({ min: 2, max: 6 }),
-      (entries, ticks, shareCount) => {
+      (entries, selectionFlags, shareCount) => {
         const { actions, select, getData } = createTestStore({
           subscriptions: entries.map(({ record }) => record),
           usageAnswers: entries.map(({ record, answer }) =>
@@ -122,8 +122,8 @@ test('the projected total equals the total once every ticked suggestion is carri
           settings: { status: 'student' },
         });
         const suggestions = select(selectSuggestions);
-        const ticked = suggestions.filter(() => ticks.next().value === true);
-        const changes = listSelectedChanges(suggestions, toggleAll(ticked, shareCount));
+        const selected = suggestions.filter(() => selectionFlags.next().value === true);
+        const changes = listSelectedChanges(suggestions, toggleAll(selected, shareCount));
         const projection = calculateProjection(getData().subscriptions, changes, TODAY);
 
         actions.applyChanges(changes, 'en');

@@ -12,16 +12,8 @@ import type {
   NotificationService,
   PendingNotification,
 } from '../../services/NotificationService';
+import { attemptCall } from './attemptCall';
 import type { DevicePlan } from './buildDevicePlan';
-
-/** Resolves null if `call` fails, so that the remaining calls still run. */
-export async function attemptCall<Result>(call: () => Promise<Result>): Promise<Result | null> {
-  try {
-    return await call();
-  } catch {
-    return null;
-  }
-}
 
 interface SyncContext {
   notifications: NotificationService;
@@ -97,7 +89,7 @@ async function scheduleUpcoming(
   return rows;
 }
 
-/** Returns a row for each notification that it displayed or skipped for good. */
+/** Returns a row for each notification that it displayed or skipped permanently. */
 async function deliverDue(context: SyncContext): Promise<ScheduledNotification[]> {
   const { notifications, plan, data, now, pending, displayed } = context;
   const deliveredIds = collectDeliveredIds(data.scheduledNotifications, now);

@@ -2,7 +2,9 @@ import type { Language } from '../../domain/settings/settingsSchema';
 import type { Localization } from '../../i18n/localization';
 import type { AppServices } from '../../services/AppServices';
 import type { AppStore } from '../../store/createAppStore';
-import { applyDevicePlan, attemptCall } from './applyDevicePlan';
+import { selectIsStorageReadable } from '../../store/selectors/stateSelectors';
+import { applyDevicePlan } from './applyDevicePlan';
+import { attemptCall } from './attemptCall';
 import { buildDevicePlan } from './buildDevicePlan';
 import { buildNotificationLabels } from './notificationTexts';
 
@@ -14,8 +16,6 @@ export function createNotificationSynchronizer(
   let registeredLanguage: Language | null = null;
   let appliedPlanJson: string | null = null;
   let isDeviceCheckDue = true;
-
-  const isStorageUnreadable = () => store.getState().storageStatus === 'unreadable';
 
   async function registerLabels(localization: Localization): Promise<void> {
     if (registeredLanguage !== localization.language) {
@@ -30,7 +30,7 @@ export function createNotificationSynchronizer(
 
   async function runSync(localization: Localization): Promise<void> {
     // The data is empty only because it cannot be read, so the pending reminders must stay.
-    if (isStorageUnreadable()) {
+    if (!selectIsStorageReadable(store.getState())) {
       return;
     }
     await attemptCall(() => registerLabels(localization));

@@ -39,7 +39,7 @@ describe.each([
 test.each([
   [1200, 'Streamly has raised its price'],
   [800, 'Streamly has lowered its price'],
-])('a change from 1000 to %i is worded "%s"', (newYen, expectedTitle) => {
+])('a change from 1000 to %i has the title "%s"', (newYen, expectedTitle) => {
   expect(buildText({ ...TOPICS.priceRise, change: { ...change, newYen } })).toContain(
     expectedTitle,
   );

@@ -3,6 +3,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { useLocalization } from '../../i18n/localization';
 import { useServices } from '../../services/useServices';
 import { createSelector } from '../../store/selectors/createSelector';
+import { selectPriceChanges } from '../../store/selectors/priceChangeSelectors';
 import {
   selectCatalog,
   selectRecords,
@@ -23,7 +24,7 @@ const selectPlanInputs = createSelector(
     selectSettings,
     selectCatalog,
     selectToday,
-    (state) => state.data.priceChanges,
+    selectPriceChanges,
     (state) => state.notificationPermission,
     (state) => state.storageStatus,
   ],

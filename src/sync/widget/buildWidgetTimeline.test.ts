@@ -102,7 +102,7 @@ test('no entry repeats the one before it', () => {
   );
 });
 
-test('words a summary in English', () => {
+test('formats a summary in English', () => {
   expect(getFirstContent(DATA)).toEqual({
     kind: 'summary',
     title: 'Monthly',
@@ -116,7 +116,7 @@ test('words a summary in English', () => {
   });
 });
 
-test('words a summary in Japanese', () => {
+test('formats a summary in Japanese', () => {
   expect(getFirstContent(DATA, createLocalization('ja'))).toMatchObject({
     title: '月額合計',
     nextChargeLabel: '次回・1月20日',
@@ -131,13 +131,13 @@ test('adds the year to a distant charge', () => {
   expect(getFirstContent({ subscriptions }).nextChargeLabel).toBe('Next · Dec 20, 2027');
 });
 
-test('says so when no charge is left', () => {
+test('labels a summary that has no upcoming charge', () => {
   const subscriptions = [buildSubscriptionRecord({ cancelDate: '2027-01-01' })];
 
   expect(getFirstContent({ subscriptions }).nextChargeLabel).toBe('No upcoming charges');
 });
 
-test('invites the first subscription while there is none', () => {
+test('holds the empty message without subscriptions', () => {
   expect(getFirstContent({})).toEqual({ kind: 'empty', message: 'Add your first subscription' });
 });
 
@@ -147,7 +147,7 @@ test('holds only the locked message with the lock on', () => {
   ]);
 });
 
-test('asks to open the app once the timeline has run out', () => {
+test('ends with an entry that asks to open the app', () => {
   expect(buildTimeline(DATA).entries.at(-1)).toEqual({
     date: '2028-02-01',
     content: { kind: 'empty', message: 'Open Sentei to see your total' },

@@ -9,7 +9,7 @@ import { createSummaryBuilder } from './createSummaryBuilder';
 
 type WidgetInputs = Pick<AppStoreState, 'data' | 'catalog' | 'today'>;
 
-/** Comparing the labels first spares most days the slow comparison. */
+/** The labels are compared first, which avoids `JSON.stringify` for most entries. */
 function isRepeated({ content }: WidgetEntry, previous?: WidgetEntry): boolean {
   const previousContent = previous?.content;
   return (
@@ -36,7 +36,7 @@ function listEntries(
   const summaries = listWidgetDays(data, today)
     .map((day) => ({ date: day.date, content: buildSummary(day) }))
     .filter((entry, index, entries) => !isRepeated(entry, entries[index - 1]));
-  // Without this entry the widget would show the last day's figures for good.
+  // Without this entry the widget would show the last day's figures indefinitely.
   const expiry: WidgetEntry = {
     date: addDays(getTimelineEndDate(today), 1),
     content: { kind: 'empty', message: t('widget.openApp') },

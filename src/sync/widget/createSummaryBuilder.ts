@@ -39,7 +39,7 @@ function describeDifference(differenceYen: number, { t }: Localization) {
   };
 }
 
-/** A brand colour that would vanish on one of `cardColors` gives way to the category's colour. */
+/** Falls back to the category's colour if the contrast with one of `cardColors` is too low. */
 function getBarColor(record: SubscriptionRecord, catalog: Catalog, cardColors: string[]): string {
   const color = getTileColor(findService(catalog, record.serviceId), record.category);
   return cardColors.every((cardColor) => getContrastRatio(color, cardColor) >= MIN_BAR_CONTRAST)
@@ -48,7 +48,7 @@ function getBarColor(record: SubscriptionRecord, catalog: Catalog, cardColors: s
 }
 
 /**
- * Returns a function that words one day. A timeline has hundreds of days, and translating and
+ * Returns a function that formats one day. A timeline has hundreds of days, and translating and
  * formatting are slow, so each text is built once and a day only joins them.
  */
 export function createSummaryBuilder(

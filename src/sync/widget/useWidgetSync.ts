@@ -5,6 +5,7 @@ import { useServices } from '../../services/useServices';
 import { createSelector } from '../../store/selectors/createSelector';
 import {
   selectCatalog,
+  selectIsStorageReadable,
   selectRecords,
   selectSettings,
   selectToday,
@@ -29,7 +30,7 @@ export function useWidgetSync(): void {
 
   const sendTimeline = useEffectEvent(() => {
     const state = store.getState();
-    if (state.storageStatus === 'unreadable') {
+    if (!selectIsStorageReadable(state)) {
       return;
     }
     const timeline = buildWidgetTimeline(state, localization);
