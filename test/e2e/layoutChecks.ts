@@ -47,8 +47,8 @@ export function findClippedTexts(): string[] {
       const excessX = Math.max(bounds.left - left, right - bounds.right);
       const excessY = Math.max(bounds.top - top, bottom - bounds.bottom) - overhang;
       if (
-        (overflowX === 'hidden' && !isScrollableX && excessX > TOLERANCE) ||
-        (overflowY === 'hidden' && !isScrollableY && excessY > TOLERANCE)
+        (/hidden|clip/.test(overflowX) && !isScrollableX && excessX > TOLERANCE) ||
+        (/hidden|clip/.test(overflowY) && !isScrollableY && excessY > TOLERANCE)
       ) {
         clippedTexts.push(String(textNode.textContent));
         break;

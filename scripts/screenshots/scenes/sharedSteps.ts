@@ -18,6 +18,8 @@ export const completeOnboarding = [
   waitForText('home.emptyTitle'),
 ];
 
+export const openSettings = press('app.tabs.Settings');
+
 export const expandCancelled = press(/^(Cancelled|解約済み) \d+$/);
 
 export const denyNotifications = controlDevice((fakes) => {

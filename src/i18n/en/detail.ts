@@ -13,7 +13,7 @@ export const detail = {
   keepTitle: 'Keep',
   keepMessage: 'Stays in any budget',
   note: 'Note',
-  notePlaceholder: 'Which account, which card, who shares it',
+  notePlaceholder: 'Account, card, who shares it',
   noteTooLong: 'Not saved yet: shorten it to {{maxLength}} characters.',
   openCancellationPage: 'Open cancellation page',
   markCancelled: 'Mark cancelled',

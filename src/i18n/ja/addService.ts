@@ -2,7 +2,7 @@ import type { addService as en } from '../en/addService';
 import type { Translation } from '../Translation';
 
 export const addService: Translation<typeof en> = {
-  search: 'サービス名で検索',
+  search: 'サービス検索',
   clearSearch: '検索をクリア',
   allCategories: 'すべて',
   sections: { popular: '人気', all: 'すべてのサービス', results: '検索結果' },

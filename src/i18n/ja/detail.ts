@@ -16,7 +16,7 @@ export const detail: Translation<typeof en> = {
   keepTitle: 'キープ',
   keepMessage: '予算の組み直しでも必ず残します',
   note: 'メモ',
-  notePlaceholder: 'アカウント、支払いカード、共有相手など',
+  notePlaceholder: 'アカウントやカードなど',
   noteTooLong: 'まだ保存されていません。{{maxLength}}文字以内にしてください。',
   openCancellationPage: '解約ページを開く',
   markCancelled: '解約を記録する',

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { TabScreen } from '../../components/layout/TabScreen';
 import { Chip } from '../../components/primitives/Chip';
+import { IconButton } from '../../components/primitives/IconButton';
 import { useLocalization } from '../../i18n/localization';
+import { useTheme } from '../../theme/theme';
 import { ApplyBar } from './ApplyBar';
 import { ReviewList } from './ReviewList';
 import { SelectionContext } from './selectionContext';
@@ -13,17 +15,17 @@ export function ReviewScreen() {
   const { t } = useLocalization();
   const reviewSelection = useReviewSelection();
   const { changeCount, projection, applySelection } = reviewSelection;
+  const { isStacked } = useTheme();
+  const budgetButtonProps = {
+    label: t('review.budget'),
+    icon: 'scale-balance',
+    onPress: () => navigation.navigate('Budget'),
+  } as const;
 
   return (
     <TabScreen
       title={t('app.tabs.Review')}
-      actions={
-        <Chip
-          label={t('review.budget')}
-          icon="scale-balance"
-          onPress={() => navigation.navigate('Budget')}
-        />
-      }
+      actions={isStacked ? <IconButton {...budgetButtonProps} /> : <Chip {...budgetButtonProps} />}
       dock={
         changeCount > 0 && (
           <ApplyBar changeCount={changeCount} projection={projection} onApply={applySelection} />

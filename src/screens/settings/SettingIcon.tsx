@@ -3,8 +3,8 @@ import { IconBadge } from '../../components/primitives/IconBadge';
 import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/theme';
 
-/** A row's decorative icon. It is omitted with large text, which needs the width. */
+/** A row's decorative icon. It is omitted where it would take width from large text. */
 export function SettingIcon(props: { name: IconName; tone?: Tone }) {
-  const { isStacked } = useTheme();
-  return isStacked ? null : <IconBadge {...props} />;
+  const { isStacked, isIconStacked } = useTheme();
+  return isStacked && !isIconStacked ? null : <IconBadge {...props} />;
 }
