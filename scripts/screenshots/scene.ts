@@ -33,9 +33,9 @@ export function buildSceneUrl(options: SceneOptions, overrides: Scene['parameter
   const { baseUrl, scenario, fontScale } = options;
   const url = new URL(baseUrl);
   const parameters = { now: '2027-01-11T10:00', scenario, fontScale, ...overrides };
-  for (const [name, value] of Object.entries<unknown>(parameters)) {
+  for (const [name, value] of Object.entries<string | number | boolean | undefined>(parameters)) {
     if (value !== undefined) {
-      url.searchParams.set(name, String(value as string));
+      url.searchParams.set(name, String(value));
     }
   }
   return url.href;

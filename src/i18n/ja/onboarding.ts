@@ -7,7 +7,7 @@ export const onboarding: Translation<typeof en> = {
   statusMessage:
     'アカウント登録も口座連携も不要です。お得なプランを探すために、ひとつだけ教えてください。',
   statusLabel: 'ご職業',
-  statusHint: { student: '学割プランも探します', worker: 'あとから設定で変更できます' },
+  statusHint: { student: '学割プランも探します', worker: 'あとから変更できます' },
   notificationsTitle: '支払いの前に、\nお知らせします。',
   notificationsMessage:
     '請求の3日前に利用状況をひとつ質問し、無料体験が終わる2日前にお知らせします。',

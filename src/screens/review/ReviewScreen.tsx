@@ -4,8 +4,11 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { Chip } from '../../components/primitives/Chip';
 import { IconButton } from '../../components/primitives/IconButton';
 import { useLocalization } from '../../i18n/localization';
+import { selectListedSubscriptions } from '../../store/selectors/subscriptionSelectors';
+import { useAppStore } from '../../store/useAppStore';
 import { useTheme } from '../../theme/theme';
 import { ApplyBar } from './ApplyBar';
+import { EmptyReview } from './EmptyReview';
 import { ReviewList } from './ReviewList';
 import { SelectionContext } from './selectionContext';
 import { useReviewSelection } from './useReviewSelection';
@@ -15,6 +18,7 @@ export function ReviewScreen() {
   const { t } = useLocalization();
   const reviewSelection = useReviewSelection();
   const { changeCount, projection, applySelection } = reviewSelection;
+  const hasSubscriptions = useAppStore((state) => selectListedSubscriptions(state).length > 0);
   const { isStacked } = useTheme();
   const budgetButtonProps = {
     label: t('review.budget'),
@@ -33,7 +37,7 @@ export function ReviewScreen() {
       }
     >
       <SelectionContext value={reviewSelection}>
-        <ReviewList />
+        {hasSubscriptions ? <ReviewList /> : <EmptyReview />}
       </SelectionContext>
     </TabScreen>
   );

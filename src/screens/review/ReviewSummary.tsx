@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/primitives/Button';
@@ -7,10 +6,7 @@ import { Tag } from '../../components/primitives/Tag';
 import { TotalChangeCard } from '../../components/suggestions/TotalChangeCard';
 import { formatYen } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
-import {
-  selectListedSubscriptions,
-  selectMonthlyTotal,
-} from '../../store/selectors/subscriptionSelectors';
+import { selectMonthlyTotal } from '../../store/selectors/subscriptionSelectors';
 import {
   selectHiddenSuggestions,
   selectMaximumSaving,
@@ -26,15 +22,11 @@ import { useSelectionContext } from './selectionContext';
 export function ReviewSummary() {
   const { projection } = useSelectionContext();
   const { t } = useLocalization();
-  const hasSubscriptions = useAppStore((state) => selectListedSubscriptions(state).length > 0);
   const hasSuggestions = useAppStore((state) => selectSuggestionCount(state) > 0);
   const checkInQueue = useAppStore(selectCheckInQueue);
   const monthlyTotalYen = useAppStore(selectMonthlyTotal);
   const isCheckInDue = checkInQueue.length > 0;
 
-  if (!hasSubscriptions) {
-    return <NoSubscriptionsState />;
-  }
   return (
     <View style={styles.summary}>
       <TotalChangeCard
@@ -62,26 +54,6 @@ function SavingTag({ savingYenYearly }: { savingYenYearly: number }) {
     <Tag
       label={maximumSavingYen > 0 ? t('review.maximumSaving', { amount }) : t('review.tickHint')}
     />
-  );
-}
-
-function NoSubscriptionsState() {
-  const navigation = useNavigation();
-  const { t } = useLocalization();
-  return (
-    <View style={styles.noSubscriptions}>
-      <EmptyState
-        icon="lightbulb-on-outline"
-        title={t('review.empty.title')}
-        message={t('review.empty.message')}
-      >
-        <Button
-          label={t('review.empty.add')}
-          icon="plus"
-          onPress={() => navigation.navigate('AddService')}
-        />
-      </EmptyState>
-    </View>
   );
 }
 
@@ -116,5 +88,4 @@ function NoSuggestionsState() {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, marginBottom: spacing.sm },
-  noSubscriptions: { marginTop: 2 * spacing.xxxl },
 });
