@@ -53,8 +53,8 @@ export function ServiceGridRow({ services, onSelect }: ServiceGridRowProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {services.map((service) => (
-        <ServiceTile key={service.id} service={service} onSelect={onSelect} />
+      {services.map((service, columnIndex) => (
+        <ServiceTile key={columnIndex} service={service} onSelect={onSelect} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN } from '../../components/layout/contentColumn';
@@ -17,8 +17,7 @@ export function AddServiceScreen({ navigation }: RootScreenProps<'AddService'>) 
   const { t } = useLocalization();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<CategoryFilter>('all');
-  // The grid renders at a lower priority than the text input.
-  const query = useDeferredValue(searchText.trim());
+  const query = searchText.trim();
 
   const openAddPlan = useCallback(
     (serviceId: string) => {
@@ -44,7 +43,7 @@ export function AddServiceScreen({ navigation }: RootScreenProps<'AddService'>) 
           variant="secondary"
           icon="pencil-outline"
           label={t('addService.notListed')}
-          onPress={() => openManualEntry(searchText.trim())}
+          onPress={() => openManualEntry(query)}
         />
       }
     >

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 
 import { useScrollContentStyle } from '../../components/layout/contentColumn';
@@ -57,6 +57,9 @@ export const ServiceGrid = memo(function ServiceGrid(props: ServiceGridProps) {
     })),
   );
 
+  // A keystroke renders the first screen of results, and the rest follows at a lower priority.
+  const isQueryNew = useDeferredValue(query) !== query;
+
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
@@ -64,8 +67,8 @@ export const ServiceGrid = memo(function ServiceGrid(props: ServiceGridProps) {
   return (
     <FlatList<GridRow>
       ref={listRef}
-      data={rows}
-      // Index keys keep a row mounted across queries, so that its memoized tiles skip the render.
+      data={isQueryNew ? rows.slice(0, INITIAL_ROW_COUNT) : rows}
+      // Index keys keep the rows and their tiles mounted across queries.
       keyExtractor={(_row, rowIndex) => String(rowIndex)}
       renderItem={({ item: row }) => (
         <>
