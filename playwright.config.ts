@@ -37,7 +37,10 @@ export default defineConfig({
   ],
   webServer: [
     // With a stale dependency cache and no --force, Vite fails the first test's requests.
-    { command: `vite --force --port ${devServerPort} --strictPort`, port: devServerPort },
+    {
+      command: `vite --mode test --bypass-lock --force --port ${devServerPort} --strictPort`,
+      port: devServerPort,
+    },
     {
       command: `vite build --logLevel error && vite preview --port ${buildPort} --strictPort`,
       port: buildPort,

@@ -8,6 +8,8 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 export default defineConfig(({ mode }) => ({
   root: 'dev',
+  // The browser tests have their own dependency cache, so that they can run beside `npm run dev`.
+  cacheDir: mode === 'test' ? '../node_modules/.cache/test/.vite' : undefined,
   plugins: [createWorkletsPlugin(), createCatalogPlugin()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
