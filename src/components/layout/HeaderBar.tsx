@@ -23,7 +23,7 @@ export function HeaderBar({
       {leading}
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant={titleVariant} numberOfLines={2}>
+          <Text role="heading" variant={titleVariant}>
             {title}
           </Text>
         )}

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '../../i18n/localization';
+import { useTheme } from '../../theme/theme';
 import { IconButton } from '../primitives/IconButton';
 import { HeaderBar } from './HeaderBar';
 
 interface ScreenHeaderProps {
   title?: string;
-  /** Shown between the back button and the title. */
+  /** Shown between the back button and the title, unless large text needs the width. */
   logo?: ReactNode;
   actions?: ReactNode;
 }
@@ -16,6 +17,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, logo, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const { t } = useLocalization();
+  const { isStacked } = useTheme();
   return (
     <HeaderBar
       title={title}
@@ -30,7 +32,7 @@ export function ScreenHeader({ title, logo, actions }: ScreenHeaderProps) {
               navigation.goBack();
             }}
           />
-          {logo}
+          {!isStacked && logo}
         </>
       }
     />

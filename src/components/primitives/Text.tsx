@@ -14,6 +14,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const styles = useStyles();
   return (
     <NativeText
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isCentered ? 'balanced' : undefined}
       {...props}
       // The theme's typography already includes the system's font scale.
       allowFontScaling={false}

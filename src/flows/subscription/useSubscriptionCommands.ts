@@ -27,7 +27,7 @@ export function useSubscriptionCommands(subscription: Subscription) {
       message: isCancelled ? t('detail.deleteCancelledMessage') : t('detail.deleteMessage'),
       actions: [
         { label: t('common.delete'), variant: 'danger', onPress: deleteSubscription },
-        { label: t('detail.keepSubscription'), variant: 'secondary' },
+        { label: t('detail.keepSubscription'), variant: 'mutedText' },
       ],
     });
   }

@@ -9,12 +9,10 @@ import { CatalogLogo } from '../../components/subscriptions/CatalogLogo';
 import { findService } from '../../domain/catalog/indexCatalog';
 import { getServiceValues } from '../../domain/subscriptionForm/formValues';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useTheme } from '../../theme/theme';
 import { DuplicateNotice } from './DuplicateNotice';
 
 export function AddPlanScreen({ route }: RootScreenProps<'AddPlan'>) {
   const { serviceId } = route.params;
-  const { isStacked } = useTheme();
   const environment = useEnvironmentForRecord(null);
   const callbacks = useAddSubscription();
   const service = findService(environment.catalog, serviceId);
@@ -28,7 +26,7 @@ export function AddPlanScreen({ route }: RootScreenProps<'AddPlan'>) {
       header={
         <ScreenHeader
           title={initialValues.name}
-          logo={!isStacked && service && <CatalogLogo service={service} size={36} />}
+          logo={service && <CatalogLogo service={service} size={36} />}
         />
       }
       notice={<DuplicateNotice serviceId={serviceId} />}

@@ -12,12 +12,10 @@ import { getRecordValues } from '../../domain/subscriptionForm/formValues';
 import { useLocalization } from '../../i18n/localization';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
-import { useTheme } from '../../theme/theme';
 
 export function EditSubscriptionScreen({ route, navigation }: RootScreenProps<'EditSubscription'>) {
   const { subscriptionId, focusedField } = route.params;
   const { t } = useLocalization();
-  const { isStacked } = useTheme();
   const { editSubscription } = useAppActions();
   const { showToast } = useOverlayActions();
   const record = useAppStore((state) => findRecord(state.data, subscriptionId));
@@ -48,7 +46,7 @@ export function EditSubscriptionScreen({ route, navigation }: RootScreenProps<'E
       header={
         <ScreenHeader
           title={hasNameField ? t('subscriptionForm.editTitle') : initialValues.name}
-          logo={!isStacked && <ServiceLogo source={record} size={36} />}
+          logo={<ServiceLogo source={record} size={36} />}
         />
       }
       save={(input) => editSubscription(subscriptionId, input)}
