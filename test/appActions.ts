@@ -17,8 +17,9 @@ export async function pressButtons(app: RenderedApp, ...names: (string | RegExp)
   }
 }
 
+/** Matches the tab with or without the badge count that follows `name` in its label. */
 export function openTab(app: RenderedApp, name: string) {
-  return pressControl(app, 'tab', name);
+  return pressControl(app, 'tab', new RegExp(`^${name}(,|$)`));
 }
 
 export async function pressSetting(app: RenderedApp, role: Role, name: RegExp) {

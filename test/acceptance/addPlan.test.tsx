@@ -81,7 +81,9 @@ describe('saving', () => {
     await saveRecord();
 
     expect(screen.getByText('Charge day', { includeHiddenElements: true })).toBeOnTheScreen();
-    expect(screen.queryByText('Streamly added', { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByText('Streamly added', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   test('explains the subscription limit', async () => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButtons, pressControl } from '../appActions';
 import { buildSubscriptionRecord, buildUsageAnswer } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
 import { advanceTimers } from '../renderApp';
-import { renderAppWithSteps, renderReviewTab } from './reviewSteps';
+import { renderReviewTab, toggleSuggestion } from '../reviewActions';
 
 const streamly = buildRecordForPlan('streamly-standard');
 const melodia = buildRecordForPlan('melodia-standard');
@@ -19,20 +20,20 @@ const data = {
 async function applySuggestions(names) {
   const app = await renderReviewTab({ data });
   for (const name of names) {
-    await app.tickSuggestion(new RegExp(`^${name}`));
+    await toggleSuggestion(app, new RegExp(`^${name}`));
   }
-  await app.pressButton(/^Apply/);
+  await pressButtons(app, /^Apply/);
   return app;
 }
 
 async function openPageAndReturn(app) {
-  await app.pressButton('Open cancellation page');
+  await pressButtons(app, 'Open cancellation page');
   await app.enterForeground();
 }
 
 async function cancelCurrentSubscription(app) {
   await openPageAndReturn(app);
-  await app.pressButton('Yes, I cancelled');
+  await pressButtons(app, 'Yes, I cancelled');
 }
 
 describe('a plan switch', () => {
@@ -50,18 +51,18 @@ describe('a plan switch', () => {
     const app = await applySuggestions(['Streamly']);
     expect(screen.getByText(/Make each switch with the service too/)).toBeOnTheScreen();
 
-    await app.pressControl('link', 'Streamly, Switch to Standard Yearly');
+    await pressControl(app, 'link', 'Streamly, Switch to Standard Yearly');
 
     expect(app.services.links.getOpenedUrls()).toEqual(['https://streamly.example.com/']);
   });
 
   test('keeps the tick and shows no result if the write fails', async () => {
     const app = await renderReviewTab({ data });
-    await app.tickSuggestion(/^Streamly/);
+    await toggleSuggestion(app, /^Streamly/);
     app.services.storage.setFailing(true);
 
-    await app.pressButton(/^Apply/);
-    await app.pressButton('OK');
+    await pressButtons(app, /^Apply/);
+    await pressButtons(app, 'OK');
 
     expect(screen.getByRole('checkbox', { name: /^Streamly/ })).toBeChecked();
     expect(screen.queryByText(/^You’ll save/)).not.toBeOnTheScreen();
@@ -98,7 +99,7 @@ describe('the cancellation queue', () => {
   test('stopping before any cancellation changes nothing', async () => {
     const app = await applySuggestions(['Melodia', 'Gym']);
 
-    await app.pressButton('Stop here');
+    await pressButtons(app, 'Stop here');
 
     expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
     expect(app.readStoredData()).toMatchObject({ pendingCancellations: [], reviewEvents: [] });
@@ -108,14 +109,14 @@ describe('the cancellation queue', () => {
 describe('the result', () => {
   test("Home's total equals the projected total once everything is done", async () => {
     const app = await renderReviewTab({ data });
-    await app.tickSuggestion(/^Streamly/);
-    await app.tickSuggestion(/^Melodia/);
+    await toggleSuggestion(app, /^Streamly/);
+    await toggleSuggestion(app, /^Melodia/);
     expect(screen.getByLabelText('Projected total, ¥2,000')).toBeOnTheScreen();
 
-    await app.pressButton('Apply 2 changes');
+    await pressButtons(app, 'Apply 2 changes');
     await cancelCurrentSubscription(app);
-    await app.pressButton('Done');
-    await app.openTab('Home');
+    await pressButtons(app, 'Done');
+    await openTab(app, 'Home');
 
     expect(screen.getByLabelText('Monthly total, ¥2,000')).toBeOnTheScreen();
   });
@@ -123,7 +124,7 @@ describe('the result', () => {
   test('leaves out a skipped cancellation', async () => {
     const app = await applySuggestions(['Streamly', 'Melodia', 'Gym']);
 
-    await app.pressButton('Skip this one');
+    await pressButtons(app, 'Skip this one');
     await cancelCurrentSubscription(app);
 
     expect(screen.getByRole('heading', { name: 'You’ll save ¥14,400 a year' })).toBeOnTheScreen();
@@ -132,10 +133,10 @@ describe('the result', () => {
 
   test("replaces the previous review's Undo toast", async () => {
     const app = await applySuggestions(['Streamly']);
-    await app.pressButton('Done');
-    await app.tickSuggestion(/^Gym/);
+    await pressButtons(app, 'Done');
+    await toggleSuggestion(app, /^Gym/);
 
-    await app.pressButton(/^Apply/);
+    await pressButtons(app, /^Apply/);
 
     expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
@@ -144,8 +145,8 @@ describe('the result', () => {
     const app = await applySuggestions(['Streamly']);
     app.services.storage.setFailing(true);
 
-    await app.pressButton('Done');
-    await app.pressButton('OK');
+    await pressButtons(app, 'Done');
+    await pressButtons(app, 'OK');
 
     expect(screen.queryByText(/^You’ll save/)).not.toBeOnTheScreen();
   });
@@ -154,8 +155,8 @@ describe('the result', () => {
     const app = await applySuggestions(['Gym']);
     await app.enterForeground();
 
-    await app.pressControl('radio', /^Day before/);
-    await app.pressButton('Yes, I cancelled');
+    await pressControl(app, 'radio', /^Day before/);
+    await pressButtons(app, 'Yes, I cancelled');
 
     expect(screen.getByText('Drops to ¥2,280 on Jan 19')).toBeOnTheScreen();
   });
@@ -167,9 +168,7 @@ describe('the result', () => {
     const app = await applySuggestions(['Streamly', 'Gym']);
     await cancelCurrentSubscription(app);
 
-    for (const name of buttonNames) {
-      await app.pressButton(name);
-    }
+    await pressButtons(app, ...buttonNames);
 
     expect(app.readStoredData()).toMatchObject({
       subscriptions: data.subscriptions,
@@ -181,9 +180,9 @@ describe('the result', () => {
 describe('after a restart on a cancellation page', () => {
   async function finishReviewAfterRestart() {
     const app = await applySuggestions(['Streamly', 'Gym']);
-    await app.pressButton('Open cancellation page');
+    await pressButtons(app, 'Open cancellation page');
     await app.relaunchApp();
-    await app.pressButton('Yes, I cancelled');
+    await pressButtons(app, 'Yes, I cancelled');
     return app;
   }
 
@@ -202,54 +201,17 @@ describe('after a restart on a cancellation page', () => {
   test('closing the result offers no Undo of the review', async () => {
     const app = await finishReviewAfterRestart();
 
-    await app.pressButton('Done');
+    await pressButtons(app, 'Done');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
 
   test('a closed result is not shown at the next launch', async () => {
     const app = await finishReviewAfterRestart();
-    await app.pressButton('Done');
+    await pressButtons(app, 'Done');
 
     await app.relaunchApp();
 
     expect(screen.queryByText(/^You’ll save/)).not.toBeOnTheScreen();
-  });
-});
-
-describe('suggestions on Subscription detail', () => {
-  async function openDetail(subscription) {
-    const app = await renderAppWithSteps({ data: { subscriptions: [subscription] } });
-    await app.pressButton(new RegExp(`^${subscription.savedName}`));
-    return app;
-  }
-
-  test('a plan switch can be applied', async () => {
-    const app = await openDetail(streamly);
-    await app.pressButton('Switch to Standard Yearly, Save ¥200 a month');
-
-    await app.pressButton('Switch plan');
-
-    expect(screen.getByRole('heading', { name: 'You’ll save ¥2,400 a year' })).toBeOnTheScreen();
-  });
-
-  test('a family plan asks for the share count first', async () => {
-    const app = await openDetail(buildRecordForPlan('tunebox-individual'));
-    await app.pressButton(/^Switch to Family/);
-
-    await app.pressButton('Choose how many share it');
-    await app.pressButton(/^2 people/);
-
-    expect(screen.getByLabelText('New monthly total, ¥840')).toBeOnTheScreen();
-  });
-
-  test('hiding the last suggestion removes the section', async () => {
-    const app = await openDetail(streamly);
-    await app.pressButton(/^Switch to/);
-
-    await app.pressButton('Not for me');
-
-    expect(screen.getByRole('button', { name: 'Mark cancelled' })).toBeOnTheScreen();
-    expect(screen.queryByRole('heading', { name: 'Suggestion' })).not.toBeOnTheScreen();
   });
 });

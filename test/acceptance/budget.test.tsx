@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openTab } from '../appActions';
 import { buildSubscriptionRecord } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
-import { advanceTimers, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { renderApp } from '../renderApp';
 
 const threeItems = [
   buildSubscriptionRecord({ customName: 'Gym' }),
@@ -11,14 +13,9 @@ const threeItems = [
 ];
 const premium = buildRecordForPlan('streamly-premium');
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 async function openBudget(subscriptions, plus = true) {
   const app = await renderApp({ data: { subscriptions, settings: { plus } } });
-  await app.user.press(screen.getByRole('tab', { name: /^Review/ }));
+  await openTab(app, 'Review');
   await pressButton(app.user, 'Budget');
   return app;
 }

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { SubscriptionRecord } from '../../src/domain/subscriptions/subscriptionSchema';
 import { buildSubscriptionRecord } from '../builders';
-import { advanceTimers, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { renderApp } from '../renderApp';
 
 const GYM = { customName: 'Gym', billingAnchorDate: '2026-12-20', priceYen: 1000 };
 const NEWS = { customName: 'News', billingAnchorDate: '2026-12-05', priceYen: 450 };
@@ -16,10 +17,8 @@ const CLOUD = {
 async function openCalendar(overrides: Partial<SubscriptionRecord>[]) {
   const subscriptions = overrides.map((fields) => buildSubscriptionRecord(fields));
   const app = await renderApp({ data: { subscriptions } });
-  const pressButton = (name: string | RegExp) => app.user.press(screen.getByLabelText(name));
-  await pressButton('Calendar');
-  await advanceTimers();
-  return { ...app, pressButton };
+  await pressButton(app.user, 'Calendar');
+  return app;
 }
 
 describe('the summary', () => {
@@ -32,9 +31,9 @@ describe('the summary', () => {
   });
 
   test('counts a yearly plan in full in its renewal month', async () => {
-    const { pressButton } = await openCalendar([GYM, CLOUD]);
+    const { user } = await openCalendar([GYM, CLOUD]);
 
-    await pressButton('Next month');
+    await pressButton(user, 'Next month');
 
     expect(screen.getByLabelText('To pay, ¥6,900')).toBeOnTheScreen();
   });
@@ -57,10 +56,10 @@ describe('the month range', () => {
   });
 
   test('ends twelve months ahead', async () => {
-    const { pressButton } = await openCalendar([GYM]);
+    const { user } = await openCalendar([GYM]);
 
     for (let pressCount = 0; pressCount < 12; pressCount += 1) {
-      await pressButton('Next month');
+      await pressButton(user, 'Next month');
     }
 
     expect(screen.getByRole('heading', { name: 'January 2028' })).toBeOnTheScreen();
@@ -82,9 +81,9 @@ describe('a day cell', () => {
   });
 
   test('filters the list when pressed', async () => {
-    const { pressButton } = await openCalendar([GYM, NEWS]);
+    const { user } = await openCalendar([GYM, NEWS]);
 
-    await pressButton(/^Tue, Jan 5,/);
+    await pressButton(user, /^Tue, Jan 5,/);
 
     expect(screen.getByLabelText(/^Tue, Jan 5,/)).toBeSelected();
     expect(screen.getByText('News')).toBeOnTheScreen();
@@ -92,25 +91,25 @@ describe('a day cell', () => {
   });
 
   test('without charges says so when pressed', async () => {
-    const { pressButton } = await openCalendar([GYM]);
+    const { user } = await openCalendar([GYM]);
 
-    await pressButton(/^Tue, Jan 12,/);
+    await pressButton(user, /^Tue, Jan 12,/);
 
     expect(screen.getByText('Nothing is charged on this day.')).toBeOnTheScreen();
   });
 
   test('is deselected by Show whole month', async () => {
-    const { pressButton } = await openCalendar([GYM]);
-    await pressButton(/^Tue, Jan 12,/);
+    const { user } = await openCalendar([GYM]);
+    await pressButton(user, /^Tue, Jan 12,/);
 
-    await pressButton('Show whole month');
+    await pressButton(user, 'Show whole month');
 
     expect(screen.getByText('Gym')).toBeOnTheScreen();
   });
 
   test('is deselected when the current month ends', async () => {
-    const { pressButton, setNow } = await openCalendar([GYM]);
-    await pressButton(/^Tue, Jan 12,/);
+    const { user, setNow } = await openCalendar([GYM]);
+    await pressButton(user, /^Tue, Jan 12,/);
 
     await setNow('2027-02-01T08:30');
 
@@ -120,9 +119,9 @@ describe('a day cell', () => {
 
 describe('the list', () => {
   test('opens the subscription of a pressed charge', async () => {
-    const { pressButton } = await openCalendar([GYM]);
+    const { user } = await openCalendar([GYM]);
 
-    await pressButton('Gym, Wed, Jan 20, ¥1,000, monthly');
+    await pressButton(user, 'Gym, Wed, Jan 20, ¥1,000, monthly');
 
     expect(await screen.findByRole('heading', { name: 'Gym' })).toBeOnTheScreen();
   });
@@ -136,9 +135,9 @@ describe('the list', () => {
   });
 
   test('is empty in a month after the cancellation date', async () => {
-    const { pressButton } = await openCalendar([{ ...GYM, cancelDate: '2027-02-01' }]);
+    const { user } = await openCalendar([{ ...GYM, cancelDate: '2027-02-01' }]);
 
-    await pressButton('Next month');
+    await pressButton(user, 'Next month');
 
     expect(screen.getByRole('heading', { name: 'No charges in February' })).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButtons, pressControl } from '../appActions';
 import { buildSubscriptionRecord } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
-import { advanceTimers } from '../renderApp';
-import { renderAppWithSteps } from './reviewSteps';
+import { unlockApp } from '../lockActions';
+import { advanceTimers, renderApp } from '../renderApp';
 
 const MELODIA_CANCEL_URL = 'https://melodia.example.com/cancel';
 const QUESTION = 'Did you cancel Melodia?';
@@ -13,14 +14,14 @@ const newsly = buildRecordForPlan('newsly-standard');
 
 async function openDetail(subscription, { settings, ...options } = {}) {
   const data = { subscriptions: [subscription], settings };
-  const app = await renderAppWithSteps({ data, ...options });
-  await app.pressButton(new RegExp(`^${subscription.savedName}`));
+  const app = await renderApp({ data, ...options });
+  await pressButtons(app, new RegExp(`^${subscription.savedName}`));
   return app;
 }
 
 async function startCancellation(subscription, options) {
   const app = await openDetail(subscription, options);
-  await app.pressButton('Open cancellation page');
+  await pressButtons(app, 'Open cancellation page');
   await app.enterForeground();
   return app;
 }
@@ -71,7 +72,7 @@ describe('the cancellation page', () => {
     const app = await startCancellation(newsly);
     expect(queryHeading('No cancellation page for Newsly')).toBeOnTheScreen();
 
-    await app.pressButton('Open the official site');
+    await pressButtons(app, 'Open the official site');
     await app.enterForeground();
 
     expect(app.services.links.getOpenedUrls()).toEqual(['https://newsly.example.com/']);
@@ -81,10 +82,10 @@ describe('the cancellation page', () => {
   test('without one, the URL is edited on an uncovered form and then opens', async () => {
     const app = await startCancellation(buildSubscriptionRecord());
 
-    await app.pressButton('Add a link');
+    await pressButtons(app, 'Add a link');
     await app.user.type(screen.getByLabelText(/^Cancellation page/), 'https://gym.example.com/');
-    await app.pressButton('Save');
-    await app.pressButton('Open cancellation page');
+    await pressButtons(app, 'Save');
+    await pressButtons(app, 'Open cancellation page');
 
     expect(app.services.links.getOpenedUrls()).toEqual(['https://gym.example.com/']);
   });
@@ -92,8 +93,8 @@ describe('the cancellation page', () => {
   test('without one, the subscription can be marked cancelled', async () => {
     const app = await startCancellation(newsly);
 
-    await app.pressButton('Mark as cancelled');
-    await app.pressButton('Mark as cancelled');
+    await pressButtons(app, 'Mark as cancelled');
+    await pressButtons(app, 'Mark as cancelled');
 
     expect(app.readStoredData().subscriptions[0].cancelDate).toBe('2027-01-11');
   });
@@ -103,7 +104,7 @@ describe('the question on return', () => {
   test('a yes marks the subscription cancelled today and writes the event', async () => {
     const app = await startCancellation(melodia);
 
-    await app.pressButton('Yes, I cancelled');
+    await pressButtons(app, 'Yes, I cancelled');
 
     expect(app.readStoredData()).toMatchObject({
       subscriptions: [{ cancelDate: '2027-01-11' }],
@@ -112,7 +113,7 @@ describe('the question on return', () => {
   });
 
   test.each([
-    ['a no', (app) => app.pressButton('No, not yet')],
+    ['a no', (app) => pressButtons(app, 'No, not yet')],
     ['Android Back', (app) => app.pressBack()],
   ])('%s closes it and changes nothing', async (_, closeQuestion) => {
     const app = await startCancellation(melodia);
@@ -126,7 +127,7 @@ describe('the question on return', () => {
   test('the page can be opened again', async () => {
     const app = await startCancellation(melodia);
 
-    await app.pressButton('Open the page again');
+    await pressButtons(app, 'Open the page again');
 
     expect(app.services.links.getOpenedUrls()).toEqual([MELODIA_CANCEL_URL, MELODIA_CANCEL_URL]);
   });
@@ -142,12 +143,11 @@ describe('the question on return', () => {
   test('it is hidden by the lock and returns after the unlock', async () => {
     const app = await openDetail(melodia, { settings: { lockEnabled: true } });
     app.services.authentication.setOutcome('failed');
-    await app.pressButton('Open cancellation page');
+    await pressButtons(app, 'Open cancellation page');
     await app.enterForeground();
     expect(queryHeading(QUESTION)).not.toBeOnTheScreen();
 
-    app.services.authentication.setOutcome('authenticated');
-    await app.pressButton(/^(Unlock|Try again)/);
+    await unlockApp(app);
 
     expect(queryHeading(QUESTION)).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('the question on return', () => {
     const app = await startCancellation(melodia);
     app.services.storage.setFailing(true);
 
-    await app.pressButton('Yes, I cancelled');
+    await pressButtons(app, 'Yes, I cancelled');
 
     expect(screen.getByText(QUESTION, { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -174,7 +174,7 @@ describe('the question on return', () => {
 describe('Mark cancelled', () => {
   async function openMarkSheet(options) {
     const app = await openDetail(melodia, options);
-    await app.pressButton('Mark cancelled');
+    await pressButtons(app, 'Mark cancelled');
     return app;
   }
 
@@ -187,8 +187,8 @@ describe('Mark cancelled', () => {
   test('saves the day before the next charge, unconfirmed, with a cancel event', async () => {
     const app = await openMarkSheet();
 
-    await app.pressControl('radio', 'Day before the next charge (Jan 19)');
-    await app.pressButton('Mark as cancelled');
+    await pressControl(app, 'radio', 'Day before the next charge (Jan 19)');
+    await pressButtons(app, 'Mark as cancelled');
 
     expect(app.readStoredData()).toMatchObject({
       subscriptions: [{ cancelDate: '2027-01-19', isCancellationConfirmed: false }],
@@ -205,11 +205,11 @@ describe('Mark cancelled', () => {
 
   test('saves a picked date', async () => {
     const app = await openMarkSheet();
-    await app.pressControl('radio', 'Another date');
-    await app.pressButton(/^Cancellation date/);
+    await pressControl(app, 'radio', 'Another date');
+    await pressButtons(app, /^Cancellation date/);
 
-    await app.pressButton('2027-01-14');
-    await app.pressButton('Mark as cancelled');
+    await pressButtons(app, '2027-01-14');
+    await pressButtons(app, 'Mark as cancelled');
 
     expect(screen.getByText('Melodia ends on Jan 14')).toBeOnTheScreen();
     expect(app.readStoredData().subscriptions[0].cancelDate).toBe('2027-01-14');
@@ -217,9 +217,9 @@ describe('Mark cancelled', () => {
 
   test('Undo restores the subscription and removes the event', async () => {
     const app = await openMarkSheet();
-    await app.pressButton('Mark as cancelled');
+    await pressButtons(app, 'Mark as cancelled');
 
-    await app.pressButton('Undo');
+    await pressButtons(app, 'Undo');
 
     expect(app.readStoredData()).toMatchObject({ subscriptions: [melodia], reviewEvents: [] });
   });
@@ -227,7 +227,7 @@ describe('Mark cancelled', () => {
   test('opening the page from it replaces it with the question', async () => {
     const app = await openMarkSheet();
 
-    await app.pressButton('Open cancellation page');
+    await pressButtons(app, 'Open cancellation page');
     await app.enterForeground();
 
     expect(queryHeading(QUESTION)).toBeOnTheScreen();

@@ -141,3 +141,13 @@ test('the bundled ad service changes the banner on the next day', async () => {
 
   expect(screen.getByText('Get an alert when a price goes up')).toBeVisible();
 });
+
+test('Home shows no ad when the ad service has no banner', async () => {
+  const services = createTestServices();
+  services.ads.setBanner(null);
+
+  await renderApp({ services });
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(queryAdBanner()).not.toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSubscriptionRecord } from '../builders';
-import { advanceTimers, createTestServices, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { createTestServices, renderApp } from '../renderApp';
 
 test('a retry after a render error returns to Home with the data intact', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -15,8 +16,7 @@ test('a retry after a render error returns to Home with the data intact', async 
   // React logs the error that the boundary caught.
   consoleError.mockClear();
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTimers();
+  await pressButton(user, 'Try again');
 
   expect(screen.getByLabelText('Monthly total, ¥1,000')).toBeOnTheScreen();
 });

@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import type { StoredData } from '../../src/domain/data/dataSchema';
 import { listMonths } from '../../src/domain/dates/calendar';
+import { openTab } from '../appActions';
 import { buildReviewEvent, buildSubscriptionRecord } from '../builders';
-import { advanceTimers, renderApp } from '../renderApp';
+import { renderApp } from '../renderApp';
 
 /** Starts with one ¥1,000 subscription, whose id is `gym`, unless `data` replaces it. */
 async function openHistory(data: Partial<StoredData> = {}) {
   const subscriptions = [buildSubscriptionRecord({ id: 'gym' })];
   const app = await renderApp({ data: { subscriptions, lastChangeMonth: '2027-01', ...data } });
-  await app.user.press(screen.getByRole('tab', { name: 'History' }));
-  await advanceTimers();
+  await openTab(app, 'History');
   return app;
 }
 

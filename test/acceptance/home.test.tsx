@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSubscriptionRecord, buildUsageAnswer } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
+import { pressButton, selectOption } from '../formActions';
 import { advanceTimers, renderApp } from '../renderApp';
 
 const gym = buildSubscriptionRecord({ customName: 'Gym', priceYen: 3000 });
@@ -26,10 +27,9 @@ function runRowAction(name, actionName) {
   fireEvent(getRow(name), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-async function chooseSortOrder(user, name) {
-  await user.press(screen.getByRole('button', { name: /^Sort by/ }));
-  await advanceTimers();
-  await user.press(screen.getByRole('radio', { name }));
+async function selectSortOrder(user, name) {
+  await pressButton(user, /^Sort by/);
+  await selectOption(user, name);
   await advanceTimers();
 }
 
@@ -103,7 +103,7 @@ describe('the list', () => {
     const { user, relaunchApp } = await renderApp({
       data: { subscriptions: [streamly, club, gym] },
     });
-    await chooseSortOrder(user, sortOrder);
+    await selectSortOrder(user, sortOrder);
 
     await relaunchApp();
 
@@ -126,8 +126,7 @@ describe('deleting from a row', () => {
   async function deleteGym() {
     const app = await renderApp({ data: { subscriptions: [gym, club] } });
     runRowAction('Gym', 'delete');
-    await app.user.press(screen.getByRole('button', { name: 'Delete' }));
-    await advanceTimers();
+    await pressButton(app.user, 'Delete');
     return app;
   }
 
@@ -140,8 +139,7 @@ describe('deleting from a row', () => {
   test('can be undone', async () => {
     const { user } = await deleteGym();
 
-    await user.press(screen.getByRole('button', { name: 'Undo' }));
-    await advanceTimers();
+    await pressButton(user, 'Undo');
 
     expect(listRowNames()).toEqual(['Gym', 'Club']);
   });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButtons, pressControl } from '../appActions';
 import { buildBackupText, pickBackup } from '../backupActions';
 import { buildSubscriptionRecord, buildUsageAnswer } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
-import { actOnDevice } from '../renderApp';
-import { renderAppWithSteps } from './reviewSteps';
+import { actOnDevice, renderApp } from '../renderApp';
+import { toggleSuggestion } from '../reviewActions';
 
 const streamly = buildRecordForPlan('streamly-standard', { billingAnchorDate: '2026-12-13' });
 const melodia = buildRecordForPlan('melodia-standard');
@@ -26,7 +27,7 @@ function queryText(text) {
 /** Returns on the day of the cancellation reminder for `endingGym`. */
 async function renderWithCancelReminder() {
   const data = { subscriptions: [melodia, endingGym], settings: { plus: true } };
-  const app = await renderAppWithSteps({ data });
+  const app = await renderApp({ data });
   await app.advanceDays(1);
   return app;
 }
@@ -36,9 +37,9 @@ describe("a screen's own sheet", () => {
     ['Home', /^Sort by/, 'Name'],
     ['Settings', /^Language/, '日本語'],
   ])('on %s is replaced by the sheet of a notification', async (tabName, buttonName, option) => {
-    const app = await renderAppWithSteps({ data: { subscriptions: [streamly] } });
-    await app.openTab(tabName);
-    await app.pressButton(buttonName);
+    const app = await renderApp({ data: { subscriptions: [streamly] } });
+    await openTab(app, tabName);
+    await pressButtons(app, buttonName);
     expect(queryText(option)).toBeOnTheScreen();
 
     await tapNotification(app, 'usage');
@@ -48,7 +49,7 @@ describe("a screen's own sheet", () => {
 
   test('closes when a notification opens another screen', async () => {
     const app = await renderWithCancelReminder();
-    await app.pressButton(/^Sort by/);
+    await pressButtons(app, /^Sort by/);
 
     await tapNotification(app, 'cancelReminder');
 
@@ -58,36 +59,36 @@ describe("a screen's own sheet", () => {
 
 describe('a deletion that is confirmed after a notification tap', () => {
   test("leaves no flow sheet that blocks a screen's own sheet", async () => {
-    const app = await renderAppWithSteps({ data: { subscriptions: [streamly, trial] } });
-    await app.pressButton(/^Streamly, /);
-    await app.pressButton('Delete');
+    const app = await renderApp({ data: { subscriptions: [streamly, trial] } });
+    await pressButtons(app, /^Streamly, /);
+    await pressButtons(app, 'Delete');
     await tapNotification(app, 'usage');
-    await app.pressButton('Delete');
+    await pressButtons(app, 'Delete');
 
-    await app.pressButton(/^Sort by/);
+    await pressButtons(app, /^Sort by/);
 
     expect(screen.getByRole('radio', { name: 'Name' })).toBeOnTheScreen();
   });
 
   test('keeps the detail screen that the notification opened', async () => {
     const app = await renderWithCancelReminder();
-    await app.pressButton(/^Melodia, /);
-    await app.pressButton('Delete');
+    await pressButtons(app, /^Melodia, /);
+    await pressButtons(app, 'Delete');
     await tapNotification(app, 'cancelReminder');
 
-    await app.pressButton('Delete');
+    await pressButtons(app, 'Delete');
 
     expect(screen.getByRole('heading', { name: 'Gym' })).toBeOnTheScreen();
   });
 });
 
 test('a trial cancelled during another cancellation question is asked about first', async () => {
-  const app = await renderAppWithSteps({ data: { subscriptions: [melodia, trial] } });
-  await app.pressButton(/^Melodia, /);
-  await app.pressButton('Open cancellation page');
+  const app = await renderApp({ data: { subscriptions: [melodia, trial] } });
+  await pressButtons(app, /^Melodia, /);
+  await pressButtons(app, 'Open cancellation page');
   await tapNotification(app, 'trial');
 
-  await app.pressButton('Cancel the trial');
+  await pressButtons(app, 'Cancel the trial');
   await app.enterForeground();
 
   expect(screen.getByRole('heading', { name: 'Did you cancel Tunebox?' })).toBeOnTheScreen();
@@ -95,10 +96,10 @@ test('a trial cancelled during another cancellation question is asked about firs
 
 test('a cancellation date option that expires at midnight falls back to today', async () => {
   const data = { subscriptions: [streamly] };
-  const app = await renderAppWithSteps({ data });
-  await app.pressButton(/^Streamly, /);
-  await app.pressButton('Mark cancelled');
-  await app.pressControl('radio', /^Day before/);
+  const app = await renderApp({ data });
+  await pressButtons(app, /^Streamly, /);
+  await pressButtons(app, 'Mark cancelled');
+  await pressControl(app, 'radio', /^Day before/);
 
   await app.advanceDays(1);
 
@@ -107,19 +108,19 @@ test('a cancellation date option that expires at midnight falls back to today', 
 
 describe('the Undo of an earlier action', () => {
   async function deleteMelodia() {
-    const app = await renderAppWithSteps({ data: { subscriptions: [melodia] } });
-    await app.pressButton(/^Melodia, /);
-    await app.pressButton('Delete');
-    await app.pressButton('Delete');
-    await app.openTab('Settings');
+    const app = await renderApp({ data: { subscriptions: [melodia] } });
+    await pressButtons(app, /^Melodia, /);
+    await pressButtons(app, 'Delete');
+    await pressButtons(app, 'Delete');
+    await openTab(app, 'Settings');
     return app;
   }
 
   test('is removed by "Delete all data"', async () => {
     const app = await deleteMelodia();
 
-    await app.pressButton('Delete all data');
-    await app.pressButton('Delete everything');
+    await pressButtons(app, 'Delete all data');
+    await pressButtons(app, 'Delete everything');
 
     expect(queryText('Undo')).not.toBeOnTheScreen();
   });
@@ -128,43 +129,43 @@ describe('the Undo of an earlier action', () => {
     const app = await deleteMelodia();
 
     await pickBackup(app, buildBackupText({ settings: { lockEnabled: true } }));
-    await app.pressButton('Replace and restore');
+    await pressButtons(app, 'Replace and restore');
 
     expect(queryText('Undo')).not.toBeOnTheScreen();
   });
 });
 
 test('undoing a restore from onboarding closes an open sheet', async () => {
-  const app = await renderAppWithSteps({ data: null });
+  const app = await renderApp({ data: null });
   await pickBackup(app, buildBackupText({ subscriptions: [melodia] }));
-  await app.pressButton('Restore');
-  await app.openTab('Settings');
-  await app.pressButton(/^Back up/);
+  await pressButtons(app, 'Restore');
+  await openTab(app, 'Settings');
+  await pressButtons(app, /^Back up/);
 
-  await app.pressButton('Undo');
+  await pressButtons(app, 'Undo');
 
   expect(queryText('Share')).not.toBeOnTheScreen();
 });
 
 describe('a failed write', () => {
   test('keeps the trial sheet open', async () => {
-    const app = await renderAppWithSteps({ data: { subscriptions: [trial] } });
-    await app.pressButton(/^Trial ends/);
+    const app = await renderApp({ data: { subscriptions: [trial] } });
+    await pressButtons(app, /^Trial ends/);
     app.services.storage.setFailing(true);
 
-    await app.pressButton('Cancel the trial');
-    await app.pressButton('OK');
+    await pressButtons(app, 'Cancel the trial');
+    await pressButtons(app, 'OK');
 
     expect(screen.getByRole('button', { name: 'Cancel the trial' })).toBeOnTheScreen();
   });
 
   test('keeps the usage question open', async () => {
-    const app = await renderAppWithSteps({ data: { subscriptions: [streamly] } });
+    const app = await renderApp({ data: { subscriptions: [streamly] } });
     await tapNotification(app, 'usage');
     app.services.storage.setFailing(true);
 
-    await app.pressButton('Never');
-    await app.pressButton('OK');
+    await pressButtons(app, 'Never');
+    await pressButtons(app, 'OK');
 
     expect(screen.getByRole('button', { name: 'Never' })).toBeOnTheScreen();
   });
@@ -172,18 +173,18 @@ describe('a failed write', () => {
   test('while closing the cancellation question does not block the next review', async () => {
     const usageAnswers = [buildUsageAnswer({ subscriptionId: melodia.id, answer: 'none' })];
     const subscriptions = [streamly, melodia];
-    const app = await renderAppWithSteps({ data: { subscriptions, usageAnswers } });
-    await app.openTab('Review');
-    await app.tickSuggestion(/^Melodia/);
-    await app.pressButton(/^Apply/);
+    const app = await renderApp({ data: { subscriptions, usageAnswers } });
+    await openTab(app, 'Review');
+    await toggleSuggestion(app, /^Melodia/);
+    await pressButtons(app, /^Apply/);
     await app.enterForeground();
     app.services.storage.setFailing(true);
     await app.pressBack();
-    await app.pressButton('OK');
+    await pressButtons(app, 'OK');
     app.services.storage.setFailing(false);
 
-    await app.tickSuggestion(/^Streamly/);
-    await app.pressButton(/^Apply/);
+    await toggleSuggestion(app, /^Streamly/);
+    await pressButtons(app, /^Apply/);
 
     expect(screen.getByRole('heading', { name: 'You’ll save ¥2,400 a year' })).toBeOnTheScreen();
   });

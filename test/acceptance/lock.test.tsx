@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { App } from '../../src/App';
-import { pressControl, pressSetting } from '../appActions';
+import { pressControl, pressSetting, reopenApp } from '../appActions';
 import {
   lockApp,
   LOCKED_DATA,
@@ -20,7 +20,7 @@ describe('locking', () => {
     render(<App services={createTestServices({ data: LOCKED_DATA })} />);
 
     expect(queryLockScreen()).toBeVisible();
-    expect(querySettingsTab()).toBeNull();
+    expect(querySettingsTab()).not.toBeOnTheScreen();
     await advanceTimers();
   });
 
@@ -28,8 +28,7 @@ describe('locking', () => {
     const app = await renderWithLock();
     app.services.systemUi.hold();
 
-    await app.enterBackground();
-    await app.enterForeground();
+    await reopenApp(app);
 
     expect(queryLockScreen()).toBeVisible();
   });
@@ -39,7 +38,7 @@ describe('locking', () => {
 
     await actOnDevice(() => services.appState.setState('inactive'));
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
   });
 
   test('background does not lock while the lock is off', async () => {
@@ -47,7 +46,7 @@ describe('locking', () => {
 
     await app.enterBackground();
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
   });
 
   test('locking dismisses the keyboard', async () => {
@@ -67,14 +66,14 @@ describe('unlocking', () => {
     await lockApp(app);
 
     expect(screen.getByText(/We couldn’t confirm it’s you/)).toBeVisible();
-    expect(querySettingsTab()).toBeNull();
+    expect(querySettingsTab()).not.toBeOnTheScreen();
   });
 
   test('a cancelled prompt leaves the app locked with an Unlock button', async () => {
     await renderWithLock({ authenticationOutcome: 'cancelled' });
 
     expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled();
-    expect(querySettingsTab()).toBeNull();
+    expect(querySettingsTab()).not.toBeOnTheScreen();
   });
 
   test('a successful retry shows the content', async () => {
@@ -82,7 +81,7 @@ describe('unlocking', () => {
 
     await unlockApp(app);
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
     expect(querySettingsTab()).toBeVisible();
   });
 
@@ -141,7 +140,9 @@ describe('content beneath the lock screen', () => {
 
     await lockApp(app);
 
-    expect(screen.queryByLabelText('Next month', { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByLabelText('Next month', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   test('an open sheet is hidden', async () => {
@@ -150,7 +151,7 @@ describe('content beneath the lock screen', () => {
 
     await lockApp(app);
 
-    expect(screen.queryByRole('radio', { name: 'English' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'English' })).not.toBeOnTheScreen();
   });
 
   test('Android Back is consumed and does not unlock', async () => {
@@ -205,7 +206,7 @@ describe('the permission prompt on Android', () => {
 
     await actOnDevice(services.systemUi.release);
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
   });
 
   test.each([
@@ -236,7 +237,7 @@ describe('a device without a passcode', () => {
 
     await app.enterForeground();
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
   });
 
   test('is not assumed when the method query rejects', async () => {

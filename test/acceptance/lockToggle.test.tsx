@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, pressSetting } from '../appActions';
+import { openTab, pressSetting } from '../appActions';
 import { queryLockScreen } from '../lockActions';
 import { renderApp } from '../renderApp';
 
@@ -32,7 +32,7 @@ describe('the lock toggle', () => {
 
     await pressSetting(app, 'switch', /^Lock with Face ID/);
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
     expect(app.services.authentication.getPromptCount()).toBe(1);
   });
 
@@ -53,7 +53,7 @@ describe('the lock toggle', () => {
   ] as const)('is named after the method %s', async (authenticationMethod, name) => {
     const app = await renderApp({ deviceState: { authenticationMethod } });
 
-    await pressControl(app, 'tab', 'Settings');
+    await openTab(app, 'Settings');
 
     expect(screen.getByRole('switch', { name })).toBeEnabled();
   });
@@ -61,14 +61,14 @@ describe('the lock toggle', () => {
   test('is disabled with its reason without a passcode', async () => {
     const app = await renderApp({ deviceState: { authenticationMethod: 'none' } });
 
-    await pressControl(app, 'tab', 'Settings');
+    await openTab(app, 'Settings');
 
     expect(screen.getByRole('switch', { name: /^App lock, Set a passcode/ })).toBeDisabled();
   });
 
   test('is enabled on return from setting a passcode', async () => {
     const app = await renderApp({ deviceState: { authenticationMethod: 'none' } });
-    await pressControl(app, 'tab', 'Settings');
+    await openTab(app, 'Settings');
 
     await app.enterBackground();
     app.services.authentication.setMethod('passcode');

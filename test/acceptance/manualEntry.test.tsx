@@ -22,7 +22,7 @@ describe('validation', () => {
   test('shows no error on an untouched form', async () => {
     await renderEmptyForm();
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('reports the required fields when an empty form is saved', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRecordForPlan } from '../fixtureCatalog';
 import { enterText, openManualEntry, pressButton } from '../formActions';
+import { unlockApp } from '../lockActions';
 import { actOnDevice, renderApp } from '../renderApp';
 
 const STREAMLY = buildRecordForPlan('streamly-standard', { billingAnchorDate: '2026-12-13' });
@@ -112,31 +113,28 @@ describe('while the app is locked', () => {
     });
     await app.enterBackground();
     app.services.authentication.setOutcome('failed');
-    async function unlockApp() {
-      app.services.authentication.setOutcome('authenticated');
-      await pressButton(app.user, 'Try again');
-    }
-    return { ...app, unlockApp };
+    return app;
   }
 
   test('a tap opens its sheet only after unlocking', async () => {
-    const { tapNotification, unlockApp } = await launchLocked();
+    const app = await launchLocked();
 
-    await tapNotification();
+    await app.tapNotification();
     expect(screen.queryByText(QUESTION, { includeHiddenElements: true })).not.toBeOnTheScreen();
-    await unlockApp();
+    await unlockApp(app);
 
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   });
 
   test('an answer button that predates the lock records only after unlocking', async () => {
-    const { services, tapNotification, unlockApp, readStoredData } = await launchLocked();
+    const app = await launchLocked();
+    const { services, tapNotification, readStoredData } = app;
     const [{ id, payload }] = services.notifications.getDelivered();
     await services.notifications.displayNotification(id, { ...payload, hasAnswerActions: true });
 
     await tapNotification('few');
     expect(readStoredData().usageAnswers).toEqual([]);
-    await unlockApp();
+    await unlockApp(app);
 
     expect(readStoredData().usageAnswers).toMatchObject([{ answer: 'few' }]);
   });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTimers, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { renderApp } from '../renderApp';
 
 async function completeOnboarding(user, lastButtonName = 'Turn on reminders') {
   await user.press(screen.getByRole('button', { name: 'Continue' }));
-  await user.press(screen.getByRole('button', { name: lastButtonName }));
-  await advanceTimers();
+  await pressButton(user, lastButtonName);
 }
 
 test('a first launch ends on Home with ¥0, the add prompt and no data', async () => {
@@ -33,6 +33,15 @@ test('"Turn on reminders" requests the notification permission', async () => {
   await completeOnboarding(user);
 
   await expect(services.notifications.getPermissionStatus()).resolves.toBe('granted');
+});
+
+test('a denied permission prompt still completes onboarding', async () => {
+  const { user, services } = await renderApp({ data: null });
+  services.notifications.setPermissionResponse('denied');
+
+  await completeOnboarding(user);
+
+  expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
 });
 
 test('"Not now" leaves the notification permission undetermined', async () => {

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButtons } from '../appActions';
+import { openTab, pressButtons, pressControl, reopenApp } from '../appActions';
 import { buildBackupText, pickBackup } from '../backupActions';
 import { buildSubscriptionRecord } from '../builders';
-import { advanceTimers, createTestServices, renderApp } from '../renderApp';
+import { createTestServices, renderApp } from '../renderApp';
 
 const CORRUPT_TEXT = '{"formatVersion":1,"subscriptions":[{"savedName":"Clim';
 const subscriptions = [buildSubscriptionRecord({ customName: 'Climbing gym' })];
 
-async function selectStudentStatus(app) {
-  await app.user.press(screen.getByRole('radio', { name: 'Student' }));
-  await advanceTimers();
+function selectStudentStatus(app) {
+  return pressControl(app, 'radio', 'Student');
 }
 
 async function relaunchWithCorruptData(app) {
@@ -109,8 +108,7 @@ describe('a failed write', () => {
     await app.setNow('2027-02-01T10:00');
     await pressButtons(app, 'OK');
 
-    await app.enterBackground();
-    await app.enterForeground();
+    await reopenApp(app);
 
     expect(screen.queryByRole('button', { name: 'OK' })).not.toBeOnTheScreen();
   });

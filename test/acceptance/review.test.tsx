@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButtons, pressControl } from '../appActions';
 import { buildSubscriptionRecord, buildUsageAnswer } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
-import { renderReviewTab } from './reviewSteps';
+import { renderReviewTab, toggleSuggestion } from '../reviewActions';
 
 const streamly = buildRecordForPlan('streamly-standard');
 const tunebox = buildRecordForPlan('tunebox-individual');
@@ -29,9 +30,9 @@ describe('suggestion cards', () => {
     });
     expect(querySuggestion(/^Tunebox, Student discount.*Save ¥500 a month/)).toBeOnTheScreen();
 
-    await app.openTab('Settings');
-    await app.pressControl('radio', 'Working adult');
-    await app.openTab('Review');
+    await openTab(app, 'Settings');
+    await pressControl(app, 'radio', 'Working adult');
+    await openTab(app, 'Review');
 
     expect(querySuggestion(/Student discount/)).not.toBeOnTheScreen();
   });
@@ -68,7 +69,7 @@ describe('selection', () => {
   test('a tick lowers the projected total and shows the yearly saving', async () => {
     const app = await renderReviewTab({ data: lightStreamlyUse });
 
-    await app.tickSuggestion(/Lower tier/);
+    await toggleSuggestion(app, /Lower tier/);
 
     expect(screen.getByLabelText('Projected total, ¥800')).toBeOnTheScreen();
     expect(screen.getByText('Saves ¥4,800 a year')).toBeOnTheScreen();
@@ -76,9 +77,9 @@ describe('selection', () => {
 
   test('ticking a second suggestion for one subscription unticks the first', async () => {
     const app = await renderReviewTab({ data: lightStreamlyUse });
-    await app.tickSuggestion(/Lower tier/);
+    await toggleSuggestion(app, /Lower tier/);
 
-    await app.tickSuggestion(/paid yearly/);
+    await toggleSuggestion(app, /paid yearly/);
 
     expect(querySuggestion(/Lower tier/)).not.toBeChecked();
     expect(screen.getByLabelText('Projected total, ¥1,000')).toBeOnTheScreen();
@@ -86,9 +87,9 @@ describe('selection', () => {
 
   test('unticking the last suggestion removes the Apply button', async () => {
     const app = await renderReviewTab({ data: unusedGym });
-    await app.tickSuggestion(/^Gym/);
+    await toggleSuggestion(app, /^Gym/);
 
-    await app.tickSuggestion(/^Gym/);
+    await toggleSuggestion(app, /^Gym/);
 
     expect(screen.queryByRole('button', { name: /^Apply/ })).not.toBeOnTheScreen();
   });
@@ -103,7 +104,7 @@ describe('selection', () => {
     const app = await renderReviewTab({ data: { subscriptions, usageAnswers } });
     const previousProps = querySuggestion(/^Club 1,/).props;
 
-    await app.tickSuggestion(/^Club 0,/);
+    await toggleSuggestion(app, /^Club 0,/);
 
     expect(querySuggestion(/^Club 0,/)).toBeChecked();
     expect(querySuggestion(/^Club 1,/).props).toBe(previousProps);
@@ -121,9 +122,9 @@ describe('family plans', () => {
 
   test('the card and the projected total use the chosen share count', async () => {
     const app = await renderReviewTab({ data });
-    await app.tickSuggestion(/¥280 a month each for 6 people/);
+    await toggleSuggestion(app, /¥280 a month each for 6 people/);
 
-    await app.pressButton(/^3 people/);
+    await pressButtons(app, /^3 people/);
 
     expect(querySuggestion(/¥560 a month each for 3 people, Save ¥420 a month/)).toBeChecked();
     expect(screen.getByLabelText('Projected total, ¥560')).toBeOnTheScreen();
@@ -131,7 +132,7 @@ describe('family plans', () => {
 
   test('closing the share question leaves the card unticked', async () => {
     const app = await renderReviewTab({ data });
-    await app.tickSuggestion(/when shared/);
+    await toggleSuggestion(app, /when shared/);
 
     await app.pressBack();
 
@@ -140,10 +141,10 @@ describe('family plans', () => {
 
   test("applying records the user's share as the price", async () => {
     const app = await renderReviewTab({ data });
-    await app.tickSuggestion(/when shared/);
-    await app.pressButton(/^4 people/);
+    await toggleSuggestion(app, /when shared/);
+    await pressButtons(app, /^4 people/);
 
-    await app.pressButton('Apply 1 change');
+    await pressButtons(app, 'Apply 1 change');
 
     expect(app.readStoredData().subscriptions).toMatchObject([
       { planId: 'tunebox-family', priceYen: 420 },
@@ -155,57 +156,57 @@ describe('hidden suggestions', () => {
   test('a hidden suggestion leaves the list and the badge, also after a relaunch', async () => {
     const app = await renderReviewTab({ data: lightStreamlyUse });
 
-    await app.pressButton(/^Not for me, Streamly, Lower tier/);
+    await pressButtons(app, /^Not for me, Streamly, Lower tier/);
     await app.relaunchApp();
-    await app.pressControl('tab', 'Review, 1 suggestion');
+    await pressControl(app, 'tab', 'Review, 1 suggestion');
 
     expect(querySuggestion(/Lower tier/)).not.toBeOnTheScreen();
   });
 
   test('hiding a ticked suggestion removes it from the projected total', async () => {
     const app = await renderReviewTab({ data: lightStreamlyUse });
-    await app.tickSuggestion(/Lower tier/);
+    await toggleSuggestion(app, /Lower tier/);
 
-    await app.pressButton(/^Not for me, Streamly, Lower tier/);
+    await pressButtons(app, /^Not for me, Streamly, Lower tier/);
 
     expect(screen.getByLabelText('Projected total, ¥1,200')).toBeOnTheScreen();
   });
 
   test('Undo restores a hidden suggestion', async () => {
     const app = await renderReviewTab({ data: unusedGym });
-    await app.pressButton(/^Not for me/);
+    await pressButtons(app, /^Not for me/);
 
-    await app.pressButton('Undo');
+    await pressButtons(app, 'Undo');
 
     expect(querySuggestion(/^Gym/)).toBeOnTheScreen();
   });
 
   test('the hidden list restores one suggestion', async () => {
     const app = await renderReviewTab({ data: lightStreamlyUse });
-    await app.pressButton(/^Not for me, Streamly, Lower tier/);
-    await app.pressButton('Hidden suggestions, 1');
+    await pressButtons(app, /^Not for me, Streamly, Lower tier/);
+    await pressButtons(app, 'Hidden suggestions, 1');
 
-    await app.pressButton(/^Show again, Streamly/);
+    await pressButtons(app, /^Show again, Streamly/);
 
     expect(querySuggestion(/Lower tier/)).toBeOnTheScreen();
   });
 
   test('the all-hidden state restores every suggestion', async () => {
     const app = await renderReviewTab({ data: lightStreamlyUse });
-    await app.pressButton(/^Not for me, Streamly, Lower tier/);
-    await app.pressButton(/^Not for me/);
+    await pressButtons(app, /^Not for me, Streamly, Lower tier/);
+    await pressButtons(app, /^Not for me/);
 
-    await app.pressButton('Show them again');
+    await pressButtons(app, 'Show them again');
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 
   test('a changed usage answer restores a hidden suggestion', async () => {
     const app = await renderReviewTab({ data: { subscriptions: [streamly] } });
-    await app.pressButton(/^Not for me/);
+    await pressButtons(app, /^Not for me/);
 
-    await app.pressButton('Find my savings');
-    await app.pressButton('Weekly or more');
+    await pressButtons(app, 'Find my savings');
+    await pressButtons(app, 'Weekly or more');
 
     expect(querySuggestion(/paid yearly/)).toBeOnTheScreen();
   });
@@ -216,9 +217,9 @@ describe('states without suggestions', () => {
     const yoga = buildSubscriptionRecord({ customName: 'Yoga', priceYen: 3000 });
     const app = await renderReviewTab({ data: { subscriptions: [gym, yoga] } });
 
-    await app.pressButton('Find my savings');
-    await app.pressButton('Never');
-    await app.pressButton('Weekly or more');
+    await pressButtons(app, 'Find my savings');
+    await pressButtons(app, 'Never');
+    await pressButtons(app, 'Weekly or more');
 
     expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Yoga, Not used.*Save ¥3,000/);
     expect(screen.queryByText(/^Check in on/)).not.toBeOnTheScreen();
@@ -227,7 +228,7 @@ describe('states without suggestions', () => {
   test('an empty list offers to add a subscription', async () => {
     const app = await renderReviewTab({});
 
-    await app.pressButton('Add your first subscription');
+    await pressButtons(app, 'Add your first subscription');
 
     expect(screen.getByRole('button', { name: 'Not listed' })).toBeOnTheScreen();
   });

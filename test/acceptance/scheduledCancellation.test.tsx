@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildReviewEvent, buildSubscriptionRecord } from '../builders';
-import { advanceTimers, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { renderApp } from '../renderApp';
 
 const gym = buildSubscriptionRecord({ customName: 'Gym', cancelDate: '2027-01-14' });
 const data = { subscriptions: [gym], reviewEvents: [buildReviewEvent({ subscriptionId: gym.id })] };
-
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
 
 test('before its date, the row says when it ends and still counts', async () => {
   await renderApp({ data });

@@ -2,60 +2,66 @@ import { screen } from '@testing-library/react-native';
 
 import { SYSTEM_SETTINGS_URL } from '../../dev/fakes/fakeLinks';
 import packageManifest from '../../package.json';
+import { openTab, pressControl } from '../appActions';
 import { FIXTURE_CATALOG_FILE } from '../fixtureCatalog';
-import { advanceTimers, renderApp } from '../renderApp';
+import { renderApp } from '../renderApp';
 
 async function renderSettings(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
 
-  async function pressControl(role: string, name: string | RegExp) {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTimers();
-  }
-
-  await pressControl('tab', 'Settings');
-  return { ...app, pressControl };
+  await openTab(app, 'Settings');
+  return app;
 }
 
 test('the status persists after a relaunch', async () => {
-  const { pressControl, relaunchApp } = await renderSettings();
+  const app = await renderSettings();
 
-  await pressControl('radio', 'Student');
-  await relaunchApp();
-  await pressControl('tab', 'Settings');
+  await pressControl(app, 'radio', 'Student');
+  await app.relaunchApp();
+  await openTab(app, 'Settings');
 
   expect(screen.getByRole('radio', { name: 'Student' })).toBeChecked();
 });
 
 test('the language applies at once', async () => {
-  const { pressControl } = await renderSettings();
+  const app = await renderSettings();
 
-  await pressControl('button', /^Language/);
-  await pressControl('radio', '日本語');
+  await pressControl(app, 'button', /^Language/);
+  await pressControl(app, 'radio', '日本語');
 
   expect(screen.getByRole('button', { name: '言語, 日本語' })).toBeVisible();
 });
 
 test('the language persists after a relaunch', async () => {
-  const { pressControl, relaunchApp } = await renderSettings();
+  const app = await renderSettings();
 
-  await pressControl('button', /^Language/);
-  await pressControl('radio', '日本語');
-  await relaunchApp();
+  await pressControl(app, 'button', /^Language/);
+  await pressControl(app, 'radio', '日本語');
+  await app.relaunchApp();
+
+  expect(screen.getByRole('tab', { name: '設定' })).toBeVisible();
+});
+
+test('the System language follows a change of the device language on foreground', async () => {
+  const app = await renderSettings();
+  await app.enterBackground();
+
+  app.services.locale.setDeviceLanguage('ja');
+  await app.enterForeground();
 
   expect(screen.getByRole('tab', { name: '設定' })).toBeVisible();
 });
 
 test('the colour scheme persists after a relaunch', async () => {
-  const { pressControl, closeApp, launchApp, services } = await renderSettings();
-  await pressControl('button', /^Colour scheme/);
-  await pressControl('radio', 'Dark');
+  const app = await renderSettings();
+  await pressControl(app, 'button', /^Colour scheme/);
+  await pressControl(app, 'radio', 'Dark');
 
-  closeApp();
-  services.appearance.setColorScheme('system');
-  await launchApp();
+  app.closeApp();
+  app.services.appearance.setColorScheme('system');
+  await app.launchApp();
 
-  expect(services.appearance.getColorScheme()).toBe('dark');
+  expect(app.services.appearance.getColorScheme()).toBe('dark');
 });
 
 test.each([
@@ -67,7 +73,7 @@ test.each([
   const app = await renderSettings({ data: { settings: { plus: true } } });
   const { notify } = app.readStoredData().settings;
 
-  await app.pressControl('switch', name);
+  await pressControl(app, 'switch', name);
 
   expect(app.readStoredData().settings.notify).toEqual({ ...notify, [setting]: false });
 });
@@ -88,29 +94,29 @@ test('the Plus card shows ownership', async () => {
 });
 
 test('the permission notice disappears once the permission is granted', async () => {
-  const { pressControl } = await renderSettings({
+  const app = await renderSettings({
     deviceState: { notificationPermission: 'notDetermined' },
   });
 
-  await pressControl('button', /^Notifications are off/);
+  await pressControl(app, 'button', /^Notifications are off/);
 
-  expect(screen.queryByText('Notifications are off')).toBeNull();
+  expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
 });
 
 test('the permission notice opens the system settings after a denial', async () => {
-  const { pressControl, services } = await renderSettings({
+  const app = await renderSettings({
     deviceState: { notificationPermission: 'denied' },
   });
 
-  await pressControl('button', /^Notifications are off/);
+  await pressControl(app, 'button', /^Notifications are off/);
 
-  expect(services.links.getOpenedUrls()).toEqual([SYSTEM_SETTINGS_URL]);
+  expect(app.services.links.getOpenedUrls()).toEqual([SYSTEM_SETTINGS_URL]);
 });
 
 describe('About', () => {
   async function renderAbout() {
     const app = await renderSettings();
-    await app.pressControl('button', /^About Sentei/);
+    await pressControl(app, 'button', /^About Sentei/);
     return app;
   }
 
@@ -132,20 +138,20 @@ describe('About', () => {
   });
 
   test('links to the licence of the adapted logos', async () => {
-    const { pressControl, services } = await renderAbout();
+    const app = await renderAbout();
 
-    await pressControl('link', /^CC BY-SA 4.0/);
+    await pressControl(app, 'link', /^CC BY-SA 4.0/);
 
-    expect(services.links.getOpenedUrls()).toEqual([
+    expect(app.services.links.getOpenedUrls()).toEqual([
       'https://creativecommons.org/licenses/by-sa/4.0/',
     ]);
   });
 
   test('reports a link that cannot be opened', async () => {
-    const { pressControl, services } = await renderAbout();
-    services.links.setFailing(true);
+    const app = await renderAbout();
+    app.services.links.setFailing(true);
 
-    await pressControl('link', /^Simple Icons/);
+    await pressControl(app, 'link', /^Simple Icons/);
 
     expect(screen.getByText('The link couldn’t be opened on this phone')).toBeOnTheScreen();
   });

@@ -3,14 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildUsageAnswer } from '../builders';
 import { buildRecordForPlan } from '../fixtureCatalog';
 import { enterText, pressButton } from '../formActions';
-import { advanceTimers, renderApp } from '../renderApp';
+import { renderApp } from '../renderApp';
 
 const streamly = buildRecordForPlan('streamly-standard');
 
 async function openDetail(data = {}) {
   const app = await renderApp({ data: { subscriptions: [streamly], ...data } });
-  await app.user.press(screen.getByRole('button', { name: /^Streamly, / }));
-  await advanceTimers();
+  await pressButton(app.user, /^Streamly, /);
   return app;
 }
 
@@ -120,8 +119,7 @@ test('deleting returns to Home', async () => {
   const { user } = await openDetail();
 
   await user.press(screen.getByRole('button', { name: 'Delete' }));
-  await user.press(screen.getByRole('button', { name: 'Delete' }));
-  await advanceTimers();
+  await pressButton(user, 'Delete');
 
   expect(screen.getByText('Add your first subscription')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRecordForPlan } from '../fixtureCatalog';
-import { advanceTimers, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { renderApp } from '../renderApp';
 
 const trial = buildRecordForPlan('tunebox-individual', {
   trialEndDate: '2027-01-13',
@@ -10,8 +11,7 @@ const trial = buildRecordForPlan('tunebox-individual', {
 
 async function openTrialSheet({ settings, now } = {}) {
   const app = await renderApp({ data: { subscriptions: [trial], settings }, now });
-  await app.user.press(screen.getByRole('button', { name: /^Trial ends/ }));
-  await advanceTimers();
+  await pressButton(app.user, /^Trial ends/);
   return app;
 }
 
@@ -43,8 +43,7 @@ test('a student is told of the student plan', async () => {
 test('"Continue paid" adds the subscription to the total', async () => {
   const { user } = await openTrialSheet();
 
-  await user.press(screen.getByRole('button', { name: 'Continue paid' }));
-  await advanceTimers();
+  await pressButton(user, 'Continue paid');
 
   expect(screen.getByLabelText('Monthly total, ¥980')).toBeOnTheScreen();
 });
@@ -52,8 +51,7 @@ test('"Continue paid" adds the subscription to the total', async () => {
 test('"Cancel the trial" opens the cancellation page', async () => {
   const { user, services } = await openTrialSheet();
 
-  await user.press(screen.getByRole('button', { name: 'Cancel the trial' }));
-  await advanceTimers();
+  await pressButton(user, 'Cancel the trial');
 
   expect(services.links.getOpenedUrls()).toEqual(['https://tunebox.example.com/cancel']);
 });

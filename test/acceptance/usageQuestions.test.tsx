@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSubscriptionRecord } from '../builders';
-import { advanceTimers, renderApp } from '../renderApp';
+import { pressButton } from '../formActions';
+import { renderApp } from '../renderApp';
 
 const gym = buildSubscriptionRecord({
   customName: 'Gym',
@@ -9,11 +10,6 @@ const gym = buildSubscriptionRecord({
   billingAnchorDate: '2026-12-13',
 });
 const club = buildSubscriptionRecord({ customName: 'Club', billingAnchorDate: '2026-12-14' });
-
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
 
 async function openQuestions(subscriptions) {
   const app = await renderApp({ data: { subscriptions } });
