@@ -18,6 +18,8 @@ export interface Scene {
   parameters?: Partial<UrlParameters>;
   /** Captures the screen in a tall viewport, to show what a phone reaches by scrolling. */
   isLong?: boolean;
+  /** Shows the preview's stand-in for a system control, whose size the app does not set. */
+  hasSystemControls?: boolean;
   /** Part of the one console error that the scene provokes. */
   expectedError?: string;
 }

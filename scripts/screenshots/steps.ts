@@ -24,11 +24,11 @@ function findControl(page: Page, pattern: RegExp): Locator {
   return page.locator(CONTROL_SELECTOR).and(page.getByLabel(pattern)).first();
 }
 
-export function press(label: Label): Step {
+export function pressControl(label: Label): Step {
   return (page, t) => findControl(page, toPattern(label, t)).click();
 }
 
-export function fill(label: Label, text: string): Step {
+export function fillField(label: Label, text: string): Step {
   return (page, t) =>
     page
       .locator('input, textarea')

@@ -32,6 +32,9 @@ const TYPE_SCALE = {
   tabLabel: { size: 11, lineHeight: 14, weight: '500', maxScale: 1 },
 } satisfies Record<string, TypeSpecification>;
 
+/** An upper bound of the mean character width of a bold tabular amount, in ems. */
+export const AMOUNT_CHARACTER_WIDTH_EM = 0.62;
+
 export type TextVariant = keyof typeof TYPE_SCALE;
 
 export type Typography = Record<TextVariant, TextStyle & { fontSize: number; lineHeight: number }>;

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 
 import type { Scene, Step } from '../scene';
-import { controlDevice, press, relaunchApp, waitForText } from '../steps';
+import { controlDevice, pressControl, relaunchApp, waitForText } from '../steps';
 import { openSettings } from './sharedSteps';
 
 function pickBackupFile(text: string): Step[] {
   return [
     (page) => page.evaluate((fileText) => window.fakes.files.setPickedFile(fileText), text),
     openSettings,
-    press('backup.restore.start'),
+    pressControl('backup.restore.start'),
   ];
 }
 
@@ -33,33 +33,45 @@ export const DATA_SCENES: Scene[] = [
       waitForText('backup.noticeTitle'),
     ],
   },
-  { name: 'backup-export', steps: [openSettings, press('backup.export.backup.title')] },
-  { name: 'csv-export', steps: [openSettings, press('backup.export.csv.title')] },
+  { name: 'backup-export', steps: [openSettings, pressControl('backup.export.backup.title')] },
+  { name: 'csv-export', steps: [openSettings, pressControl('backup.export.csv.title')] },
   {
     name: 'export-failed-dialog',
     steps: [
       controlDevice((fakes) => fakes.files.setOutcome('failed')),
       openSettings,
-      press('backup.export.csv.title'),
-      press('backup.export.save'),
+      pressControl('backup.export.csv.title'),
+      pressControl('backup.export.save'),
       waitForText('backup.export.failedTitle'),
     ],
   },
   { name: 'restore-preview', steps: [...previewBackup, waitForText('backup.restore.title')] },
-  { name: 'restore-done', steps: [...previewBackup, press('backup.restore.replace')] },
+  { name: 'restore-done', steps: [...previewBackup, pressControl('backup.restore.replace')] },
+  {
+    name: 'undo-restore-dialog',
+    steps: [
+      ...previewBackup,
+      pressControl('backup.restore.replace'),
+      pressControl('backup.undo.start'),
+      waitForText('backup.undo.title'),
+    ],
+  },
   { name: 'restore-refused', steps: [...pickBackupFile('{'), waitForText('backup.failure.title')] },
-  { name: 'delete-all-dialog', steps: [openSettings, press('backup.deleteAll.start')] },
+  { name: 'delete-all-dialog', steps: [openSettings, pressControl('backup.deleteAll.start')] },
   {
     name: 'write-failed-dialog',
     steps: [
       controlDevice((fakes) => fakes.storage.setFailing(true)),
       openSettings,
-      press('common.status.student'),
+      pressControl('common.status.student'),
       waitForText('recovery.writeFailedTitle'),
     ],
   },
   { name: 'recovery', steps: corruptAllData },
-  { name: 'recovery-start-empty-dialog', steps: [...corruptAllData, press('recovery.startEmpty')] },
+  {
+    name: 'recovery-start-empty-dialog',
+    steps: [...corruptAllData, pressControl('recovery.startEmpty')],
+  },
   {
     name: 'recovered-dialog',
     steps: [
@@ -80,7 +92,7 @@ export const DATA_SCENES: Scene[] = [
           throw new Error('Simulated failure while a sheet mounts');
         };
       }),
-      press('home.sortBy'),
+      pressControl('home.sortBy'),
       waitForText('app.crashTitle'),
     ],
   },

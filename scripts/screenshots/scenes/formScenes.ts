@@ -1,24 +1,24 @@
 import type { Scene } from '../scene';
-import { fill, press } from '../steps';
+import { fillField, pressControl } from '../steps';
 import { ROWS } from './sharedSteps';
 
-const openAdd = press('app.addSubscription');
-const openManualEntry = [openAdd, press('addService.notListed')];
+const openAdd = pressControl('app.addSubscription');
+const openManualEntry = [openAdd, pressControl('addService.notListed')];
 
 export const FORM_SCENES: Scene[] = [
   { name: 'add', steps: [openAdd] },
-  { name: 'add-category', isLong: true, steps: [openAdd, press('common.category.video')] },
-  { name: 'add-no-results', steps: [openAdd, fill('addService.search', 'Zzyzx')] },
-  { name: 'add-plan', steps: [openAdd, press(/^YouTube Premium$/)] },
+  { name: 'add-category', isLong: true, steps: [openAdd, pressControl('common.category.video')] },
+  { name: 'add-no-results', steps: [openAdd, fillField('addService.search', 'Zzyzx')] },
+  { name: 'add-plan', steps: [openAdd, pressControl(/^YouTube Premium$/)] },
   {
     name: 'add-plan-options',
     isLong: true,
     steps: [
       openAdd,
-      press(/^Netflix$/),
-      press('addPlan.useOwnPrice'),
-      press('common.route.carrier'),
-      press('subscriptionForm.trial'),
+      pressControl(/^Netflix$/),
+      pressControl('addPlan.useOwnPrice'),
+      pressControl('common.route.carrier'),
+      pressControl('subscriptionForm.trial'),
     ],
   },
   { name: 'manual-entry', isLong: true, steps: openManualEntry },
@@ -27,15 +27,29 @@ export const FORM_SCENES: Scene[] = [
     isLong: true,
     steps: [
       ...openManualEntry,
-      press('common.cycle.year'),
-      fill('subscriptionForm.price', '12.5'),
-      fill('subscriptionForm.cancelUrl', 'example'),
-      fill('subscriptionForm.name', 'A'.repeat(41)),
+      pressControl('common.cycle.year'),
+      fillField('subscriptionForm.price', '12.5'),
+      fillField('subscriptionForm.cancelUrl', 'example'),
+      fillField('subscriptionForm.name', 'A'.repeat(41)),
     ],
   },
   {
-    name: 'discard-dialog',
-    steps: [...openManualEntry, fill('subscriptionForm.price', '980'), press('common.back')],
+    name: 'date-picker',
+    isLong: true,
+    hasSystemControls: true,
+    steps: [...openManualEntry, pressControl('subscriptionForm.nextCharge')],
   },
-  { name: 'edit', isLong: true, steps: [press(ROWS.catalogPlan), press('common.edit')] },
+  {
+    name: 'discard-dialog',
+    steps: [
+      ...openManualEntry,
+      fillField('subscriptionForm.price', '980'),
+      pressControl('common.back'),
+    ],
+  },
+  {
+    name: 'edit',
+    isLong: true,
+    steps: [pressControl(ROWS.catalogPlan), pressControl('common.edit')],
+  },
 ];

@@ -1,21 +1,21 @@
 import type { Scene } from '../scene';
-import { fill, press, waitForText } from '../steps';
+import { fillField, pressControl, waitForText } from '../steps';
 import { completeOnboarding, NEW_INSTALL, PLUS } from './sharedSteps';
 
-const openReview = press('app.tabs.Review');
-const openBudget = [openReview, press('review.budget')];
-const openHistory = press('app.tabs.History');
-const tickTwoSuggestions = [
+const openReview = pressControl('app.tabs.Review');
+const openBudget = [openReview, pressControl('review.budget')];
+const openHistory = pressControl('app.tabs.History');
+const selectTwoSuggestions = [
   openReview,
-  press('review.reason.unused'),
-  press('review.reason.lowerTier'),
+  pressControl('review.reason.unused'),
+  pressControl('review.reason.lowerTier'),
 ];
 const addManually = [
-  press('app.addSubscription'),
-  press('addService.notListed'),
-  fill('subscriptionForm.price', '980'),
-  fill('subscriptionForm.name', 'Yoga'),
-  press('common.save'),
+  pressControl('app.addSubscription'),
+  pressControl('addService.notListed'),
+  fillField('subscriptionForm.price', '980'),
+  fillField('subscriptionForm.name', 'Yoga'),
+  pressControl('common.save'),
 ];
 
 export const REVIEW_SCENES: Scene[] = [
@@ -33,30 +33,44 @@ export const REVIEW_SCENES: Scene[] = [
       ...completeOnboarding,
       ...addManually,
       openReview,
-      press('review.checkIn.startFirst'),
-      press('common.usage.weekly'),
+      pressControl('review.checkIn.startFirst'),
+      pressControl('common.usage.weekly'),
       waitForText('review.noSuggestions.title'),
     ],
   },
-  { name: 'review-check-in', steps: [openReview, press('review.checkIn.message')] },
-  { name: 'review-ticked', steps: tickTwoSuggestions },
+  { name: 'review-check-in', steps: [openReview, pressControl('review.checkIn.message')] },
+  { name: 'review-ticked', steps: selectTwoSuggestions },
   {
     name: 'review-hidden',
     isLong: true,
-    steps: [openReview, press('review.hide'), press('review.hiddenTitle')],
+    steps: [openReview, pressControl('review.hide'), pressControl('review.hiddenTitle')],
+  },
+  {
+    name: 'review-all-hidden',
+    parameters: NEW_INSTALL,
+    isLong: true,
+    steps: [
+      ...completeOnboarding,
+      ...addManually,
+      openReview,
+      pressControl('review.checkIn.startFirst'),
+      pressControl('common.usage.none'),
+      pressControl('review.hide'),
+      waitForText('review.allHidden.title'),
+    ],
   },
   {
     name: 'review-family-share',
     parameters: { scenario: 'sample' },
-    steps: [openReview, press('review.reason.family')],
+    steps: [openReview, pressControl('review.reason.family')],
   },
-  { name: 'apply-queue', steps: [...tickTwoSuggestions, press('review.apply')] },
+  { name: 'apply-queue', steps: [...selectTwoSuggestions, pressControl('review.apply')] },
   {
     name: 'apply-result',
     steps: [
-      ...tickTwoSuggestions,
-      press('review.apply'),
-      press('common.notNow'),
+      ...selectTwoSuggestions,
+      pressControl('review.apply'),
+      pressControl('common.notNow'),
       waitForText('review.result.title'),
     ],
   },
@@ -71,12 +85,12 @@ export const REVIEW_SCENES: Scene[] = [
     name: 'budget-result',
     parameters: PLUS,
     isLong: true,
-    steps: [...openBudget, fill('budget.monthlyBudget', '6000')],
+    steps: [...openBudget, fillField('budget.monthlyBudget', '6000')],
   },
   {
     name: 'budget-shortfall',
     parameters: { ...PLUS, scenario: 'sample' },
-    steps: [...openBudget, fill('budget.monthlyBudget', '100')],
+    steps: [...openBudget, fillField('budget.monthlyBudget', '100')],
   },
   { name: 'history', isLong: true, steps: [openHistory] },
   {

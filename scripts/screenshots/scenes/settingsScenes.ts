@@ -1,12 +1,12 @@
 import type { Scene, Step } from '../scene';
-import { controlDevice, press, relaunchApp, waitForText } from '../steps';
+import { controlDevice, pressControl, relaunchApp, waitForText } from '../steps';
 import { denyNotifications, openSettings, PLUS } from './sharedSteps';
 
-const openPaywall = [openSettings, press('settings.plusOffer')];
-const openAppearance = [openSettings, press('settings.appearance')];
+const openPaywall = [openSettings, pressControl('settings.plusOffer')];
+const openAppearance = [openSettings, pressControl('settings.appearance')];
 const enableLock: Step[] = [
   openSettings,
-  press('settings.lock.faceId'),
+  pressControl('settings.lock.faceId'),
   (page) => page.waitForFunction(() => window.fakes.privacyOverlay.isEnabled()),
 ];
 
@@ -14,13 +14,13 @@ export const SETTINGS_SCENES: Scene[] = [
   { name: 'settings', isLong: true, steps: [openSettings] },
   { name: 'settings-plus', parameters: PLUS, steps: [openSettings] },
   { name: 'settings-notifications-denied', steps: [denyNotifications, openSettings] },
-  { name: 'settings-language', steps: [openSettings, press('settings.language')] },
-  { name: 'about', isLong: true, steps: [openSettings, press('settings.about')] },
+  { name: 'settings-language', steps: [openSettings, pressControl('settings.language')] },
+  { name: 'about', isLong: true, steps: [openSettings, pressControl('settings.about')] },
   { name: 'appearance-locked', steps: openAppearance },
   {
     name: 'appearance',
     parameters: PLUS,
-    steps: [...openAppearance, press(/^(Sakura colour|さくらのカラー)/)],
+    steps: [...openAppearance, pressControl(/^(Sakura colour|さくらのカラー)/)],
   },
   {
     name: 'appearance-icon-refused',
@@ -28,13 +28,17 @@ export const SETTINGS_SCENES: Scene[] = [
     steps: [
       controlDevice((fakes) => fakes.appIcon.setFailing(true)),
       ...openAppearance,
-      press(/^(Ocean icon|うみのアイコン)/),
+      pressControl(/^(Ocean icon|うみのアイコン)/),
       waitForText('appearance.refusedTitle'),
     ],
   },
   { name: 'paywall', steps: [...openPaywall, waitForText('paywall.buy')] },
-  { name: 'paywall-feature', steps: [openSettings, press('settings.notify.priceRise')] },
-  { name: 'paywall-owned', parameters: PLUS, steps: [openSettings, press('settings.plusOwned')] },
+  { name: 'paywall-feature', steps: [openSettings, pressControl('settings.notify.priceRise')] },
+  {
+    name: 'paywall-owned',
+    parameters: PLUS,
+    steps: [openSettings, pressControl('settings.plusOwned')],
+  },
   {
     name: 'paywall-loading',
     steps: [controlDevice((fakes) => fakes.purchases.setConnection('hanging')), ...openPaywall],
@@ -52,7 +56,7 @@ export const SETTINGS_SCENES: Scene[] = [
     steps: [
       controlDevice((fakes) => fakes.purchases.setOutcome('pending')),
       ...openPaywall,
-      press('paywall.buy'),
+      pressControl('paywall.buy'),
       waitForText('paywall.notices.pending.title'),
     ],
   },

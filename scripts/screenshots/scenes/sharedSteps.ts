@@ -1,4 +1,4 @@
-import { controlDevice, press, waitForText } from '../steps';
+import { controlDevice, pressControl, waitForText } from '../steps';
 
 export const NEW_INSTALL = { scenario: undefined };
 export const PLUS = { plus: true };
@@ -13,14 +13,14 @@ export const ROWS = {
 };
 
 export const completeOnboarding = [
-  press('common.continue'),
-  press('onboarding.allowNotifications'),
+  pressControl('common.continue'),
+  pressControl('onboarding.allowNotifications'),
   waitForText('home.emptyTitle'),
 ];
 
-export const openSettings = press('app.tabs.Settings');
+export const openSettings = pressControl('app.tabs.Settings');
 
-export const expandCancelled = press(/^(Cancelled|解約済み) \d+$/);
+export const expandCancelled = pressControl(/^(Cancelled|解約済み) \d+$/);
 
 export const denyNotifications = controlDevice((fakes) => {
   fakes.appState.setState('background');

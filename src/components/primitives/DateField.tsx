@@ -19,11 +19,10 @@ interface DateFieldProps {
   value: IsoDate;
   onChange: (date: IsoDate) => void;
   minimumDate?: IsoDate;
-  maximumDate?: IsoDate;
   error?: string;
 }
 
-export function DateField({ label, value, onChange, error, ...dateRange }: DateFieldProps) {
+export function DateField({ label, value, onChange, minimumDate, error }: DateFieldProps) {
   const { DatePicker } = useServices();
   const { language, formatDate } = useLocalization();
   const { colors } = useTheme();
@@ -56,7 +55,7 @@ export function DateField({ label, value, onChange, error, ...dateRange }: DateF
       {/* Android's picker is a native dialog, which would stay above the lock screen. */}
       {isPickerOpen && !isHidden && (
         <DatePicker
-          {...dateRange}
+          minimumDate={minimumDate}
           value={value}
           language={language}
           accentColor={colors.primaryFill}

@@ -2,9 +2,7 @@ import type { TextStyle } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
-
-/** An upper bound of the mean character width of a heavy tabular amount, in ems. */
-const CHARACTER_WIDTH_EM = 0.62;
+import { AMOUNT_CHARACTER_WIDTH_EM } from '../../theme/typography';
 
 export type AmountVariant = 'amount' | 'smallAmount';
 
@@ -15,6 +13,6 @@ export function useAmountStyle(
 ): TextStyle & { fontSize: number } {
   const { typography, contentWidth } = useTheme();
   const availableWidth = contentWidth - 2 * spacing.xl;
-  const fittingSize = availableWidth / (text.length * CHARACTER_WIDTH_EM);
+  const fittingSize = availableWidth / (text.length * AMOUNT_CHARACTER_WIDTH_EM);
   return { fontSize: Math.min(typography[variant].fontSize, fittingSize) };
 }

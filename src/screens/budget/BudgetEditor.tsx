@@ -14,7 +14,7 @@ import { spacing } from '../../theme/tokens';
 import { BudgetCard } from './BudgetCard';
 import { BudgetList } from './BudgetList';
 import { BudgetPresets } from './BudgetPresets';
-import { BudgetVerdict } from './BudgetVerdict';
+import { BudgetResultNotice } from './BudgetResultNotice';
 import { useBudgetResult } from './useBudgetResult';
 
 export function BudgetEditor() {
@@ -49,7 +49,7 @@ export function BudgetEditor() {
               onChangeText={setBudgetText}
             />
             <BudgetPresets onSelect={setBudgetText} />
-            {changes.length === 0 && result !== null && <BudgetVerdict result={result} />}
+            {changes.length === 0 && result !== null && <BudgetResultNotice result={result} />}
           </View>
         }
       />

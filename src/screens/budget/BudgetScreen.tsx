@@ -9,7 +9,7 @@ import { selectBudgetSubscriptions } from '../../store/selectors/budgetSelectors
 import { selectIsPlus } from '../../store/selectors/stateSelectors';
 import { useAppStore } from '../../store/useAppStore';
 import { BudgetEditor } from './BudgetEditor';
-import { BudgetTeaser } from './BudgetTeaser';
+import { BudgetPreview } from './BudgetPreview';
 
 export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
   const { t } = useLocalization();
@@ -17,7 +17,7 @@ export function BudgetScreen({ navigation }: RootScreenProps<'Budget'>) {
   const isEmpty = useAppStore((state) => selectBudgetSubscriptions(state).length === 0);
 
   if (!isPlus) {
-    return <BudgetTeaser />;
+    return <BudgetPreview />;
   }
   if (!isEmpty) {
     return <BudgetEditor />;

@@ -1,8 +1,7 @@
+import { AMOUNT_CHARACTER_WIDTH_EM } from '../../theme/typography';
+
 const MIN_COLUMN_WIDTH = 48;
 const COLUMN_PADDING = 6;
-
-/** An upper bound of the width of a bold tabular digit, in ems. */
-const CHARACTER_WIDTH_EM = 0.62;
 
 interface ChartLayoutInput {
   chartWidth: number;
@@ -20,7 +19,7 @@ export interface ChartLayout {
 /** Divides `chartWidth` into whole columns that each fit the longest value on one line. */
 export function calculateChartLayout(input: ChartLayoutInput): ChartLayout {
   const { chartWidth, monthCount, valueLength, fontSize } = input;
-  const valueWidth = valueLength * fontSize * CHARACTER_WIDTH_EM + COLUMN_PADDING;
+  const valueWidth = valueLength * fontSize * AMOUNT_CHARACTER_WIDTH_EM + COLUMN_PADDING;
   const fittingColumnCount = Math.floor(chartWidth / Math.max(MIN_COLUMN_WIDTH, valueWidth));
   const visibleColumnCount = Math.min(monthCount, fittingColumnCount);
   return { columnWidth: chartWidth / visibleColumnCount, visibleColumnCount };

@@ -9,9 +9,10 @@ import { RadioIndicator } from '../../components/primitives/RadioIndicator';
 import { type Status, statusSchema } from '../../domain/settings/settingsSchema';
 import { RestoreButton } from '../../flows/backup/RestoreButton';
 import { useLocalization } from '../../i18n/localization';
+import { selectStatus } from '../../store/selectors/stateSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { spacing } from '../../theme/tokens';
-import { LogoLineup } from './LogoLineup';
+import { LogoRow } from './LogoRow';
 import { StepLayout } from './StepLayout';
 
 const STATUS_ICONS: Record<Status, IconName> = {
@@ -21,13 +22,13 @@ const STATUS_ICONS: Record<Status, IconName> = {
 
 export function StatusStep({ onContinue }: { onContinue: () => void }) {
   const { t } = useLocalization();
-  const selectedStatus = useAppStore((state) => state.data.settings.status);
+  const selectedStatus = useAppStore(selectStatus);
   const { updateSettings } = useAppActions();
 
   return (
     <StepLayout
       stepNumber={1}
-      illustration={<LogoLineup />}
+      illustration={<LogoRow />}
       title={t('onboarding.statusTitle')}
       message={t('onboarding.statusMessage')}
       footer={

@@ -18,7 +18,7 @@ const LOGOS = [
 ];
 
 /** The app mark between the logos of well-known services. */
-export function LogoLineup() {
+export function LogoRow() {
   const services = useAppStore((state) => state.catalog.services);
   const scale = Math.min(1, useTheme().contentWidth / FULL_WIDTH);
   const logos = LOGOS.map(({ serviceIndex, size }) => {

@@ -27,7 +27,7 @@ const OUTCOMES = [
 ] as const;
 
 /** Shows a free user what a rebuild would do to their own list. */
-export function BudgetTeaser() {
+export function BudgetPreview() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const subscriptions = useAppStore(selectBudgetSubscriptions);

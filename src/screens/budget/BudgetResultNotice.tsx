@@ -6,7 +6,7 @@ import { formatYen } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
 
 /** Explains a result that has no changes to apply. */
-export function BudgetVerdict({ result }: { result: BudgetResult }) {
+export function BudgetResultNotice({ result }: { result: BudgetResult }) {
   const { t } = useLocalization();
   return result.kind === 'shortfall' ? (
     <Card variant="warning" isPadded={false}>
