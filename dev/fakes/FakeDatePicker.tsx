@@ -19,7 +19,7 @@ const MONTH_STEPS = [
 
 /** An inline month calendar, like the iOS picker. Each day's label is its ISO date. */
 export function FakeDatePicker(props: DatePickerProps) {
-  const { value, minimumDate, maximumDate, language, accentColor, onSelect, onDismiss } = props;
+  const { value, minimumDate, language, accentColor, onSelect, onDismiss } = props;
   const { appearance } = useServices();
   const colors = TEXT_COLORS[useSyncExternalStore(appearance.onChange, appearance.getColorScheme)];
   const [month, setMonth] = useState(() => dayjs(value).startOf('month'));
@@ -60,7 +60,7 @@ export function FakeDatePicker(props: DatePickerProps) {
         {days.map((day) => {
           const date = day.format('YYYY-MM-DD');
           const isSelected = date === value;
-          const isDisabled = date < (minimumDate ?? date) || date > (maximumDate ?? date);
+          const isDisabled = date < (minimumDate ?? date);
           return (
             <Pressable
               key={date}

@@ -6,7 +6,6 @@ import type { Language } from '../domain/settings/settingsSchema';
 export interface DatePickerProps {
   value: IsoDate;
   minimumDate?: IsoDate;
-  maximumDate?: IsoDate;
   language: Language;
   accentColor: string;
   /** The iOS calendar also reports each turn of its month and year wheels, and stays open. */

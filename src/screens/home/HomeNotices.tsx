@@ -1,7 +1,7 @@
 import { BackupNotice } from './notices/BackupNotice';
 import { EndingTrialNotices } from './notices/EndingTrialNotices';
 import { PermissionNotice } from './notices/PermissionNotice';
-import { PriceChangeNotice } from './notices/PriceChangeNotice';
+import { PriceChangeNotices } from './notices/PriceChangeNotices';
 import { UnconfirmedCancellationNotice } from './notices/UnconfirmedCancellationNotice';
 import { UsageQuestionNotice } from './notices/UsageQuestionNotice';
 
@@ -12,7 +12,7 @@ export function HomeNotices() {
       <EndingTrialNotices />
       <UnconfirmedCancellationNotice />
       <UsageQuestionNotice />
-      <PriceChangeNotice />
+      <PriceChangeNotices />
       <PermissionNotice />
       <BackupNotice />
     </>

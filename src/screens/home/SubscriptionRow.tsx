@@ -23,14 +23,24 @@ function useSwipeActions(subscription: Subscription): SwipeAction[] {
 
   return [
     subscription.cancelDate === null
-      ? { name: 'edit', label: t('common.edit'), icon: 'pencil-outline', run: editSubscription }
-      : { name: 'resume', label: t('detail.resume'), icon: 'restore', run: resumeSubscription },
+      ? {
+          name: 'edit',
+          label: t('common.edit'),
+          icon: 'pencil-outline',
+          onSelect: editSubscription,
+        }
+      : {
+          name: 'resume',
+          label: t('detail.resume'),
+          icon: 'restore',
+          onSelect: resumeSubscription,
+        },
     {
       name: 'delete',
       label: t('common.delete'),
       icon: 'trash-can-outline',
       isDestructive: true,
-      run: confirmDeletion,
+      onSelect: confirmDeletion,
     },
   ];
 }

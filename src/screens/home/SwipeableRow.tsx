@@ -20,7 +20,7 @@ export interface SwipeAction {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
-  run: () => void;
+  onSelect: () => void;
 }
 
 interface SwipeableRowProps extends ListRowProps {
@@ -35,7 +35,7 @@ export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProp
     actions.length * (ACTION_WIDTH + ACTION_GAP),
   );
 
-  function renderAction({ name, label, icon, isDestructive, run }: SwipeAction) {
+  function renderAction({ name, label, icon, isDestructive, onSelect }: SwipeAction) {
     return (
       <Pressable
         key={name}
@@ -43,7 +43,7 @@ export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProp
         style={[styles.action, isDestructive && styles.destructive]}
         onPress={() => {
           closeRow();
-          run();
+          onSelect();
         }}
       >
         <Icon name={icon} size={22} color="onFill" />
@@ -65,7 +65,7 @@ export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProp
             isDisabled={isSwiped}
             accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
             onAccessibilityAction={({ nativeEvent }) =>
-              actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+              actions.find(({ name }) => name === nativeEvent.actionName)?.onSelect()
             }
           />
           {/* A tap on the open row closes it. */}

@@ -11,7 +11,6 @@ function renderPicker() {
   const props = {
     value: '2027-01-15',
     minimumDate: '2027-01-11',
-    maximumDate: '2027-12-31',
     language: 'ja' as const,
     accentColor: '#7C5CFF',
     onSelect: jest.fn(),
@@ -32,7 +31,6 @@ describe('on iOS', () => {
     expect(screen.root.props).toMatchObject({
       date: new Date('2027-01-15T12:00').getTime(),
       minimumDate: new Date('2027-01-11T12:00').getTime(),
-      maximumDate: new Date('2027-12-31T12:00').getTime(),
     });
   });
 
@@ -68,7 +66,6 @@ describe('on Android', () => {
     expect(getDialogOptions()).toMatchObject({
       value: new Date('2027-01-15T12:00'),
       minimumDate: new Date('2027-01-11T12:00'),
-      maximumDate: new Date('2027-12-31T12:00'),
     });
   });
 

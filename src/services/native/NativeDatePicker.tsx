@@ -11,11 +11,10 @@ function toLocalNoon(date: IsoDate): Date {
   return toLocalDateTime(date, 12);
 }
 
-function toNativeDates({ value, minimumDate, maximumDate }: DatePickerProps) {
+function toNativeDates({ value, minimumDate }: DatePickerProps) {
   return {
     value: toLocalNoon(value),
     minimumDate: minimumDate === undefined ? undefined : toLocalNoon(minimumDate),
-    maximumDate: maximumDate === undefined ? undefined : toLocalNoon(maximumDate),
   };
 }
 

@@ -12,7 +12,7 @@ import { selectToday } from '../../../store/selectors/stateSelectors';
 import { selectUnconfirmedCancellations } from '../../../store/selectors/subscriptionSelectors';
 import { useAppActions, useAppStore } from '../../../store/useAppStore';
 import { createUseStyles } from '../../../theme/createUseStyles';
-import { spacing } from '../../../theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 
 /** Asks whether a cancellation whose date has come was carried out, one at a time. */
 export function UnconfirmedCancellationNotice() {
@@ -74,5 +74,5 @@ const useStyles = createUseStyles(({ isStacked }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  button: { flexGrow: 1, minHeight: 44 },
+  button: { flexGrow: 1, minHeight: MIN_TARGET_SIZE },
 }));

@@ -11,16 +11,16 @@ import { selectPriceAlerts } from '../../../store/selectors/priceChangeSelectors
 import { useAppActions, useAppStore } from '../../../store/useAppStore';
 
 /** Further changes appear as these are dismissed. */
-const MAX_CARD_COUNT = 2;
+const MAX_NOTICE_COUNT = 2;
 
-export function PriceChangeNotice() {
+export function PriceChangeNotices() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const { getName } = useDisplayNames();
   const { dismissPriceChange } = useAppActions();
   const alerts = useAppStore(selectPriceAlerts);
 
-  return alerts.slice(0, MAX_CARD_COUNT).map(({ record, change }, index) => {
+  return alerts.slice(0, MAX_NOTICE_COUNT).map(({ record, change }, index) => {
     const increaseYen = getPriceIncrease(change);
     return (
       <NoticeCard
