@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { useScrollContentStyle } from '../../components/layout/contentColumn';
@@ -17,9 +17,9 @@ import { NoEventsCard } from './NoEventsCard';
 import { SavedCard } from './SavedCard';
 
 /** The cards above the events fill a phone's first screen. */
-const INITIAL_ITEM_COUNT = 6;
+const INITIAL_ITEM_COUNT = 3;
 
-function SummaryCards() {
+const SummaryCards = memo(function SummaryCards() {
   return (
     <View style={styles.cards}>
       <SavedCard />
@@ -27,7 +27,7 @@ function SummaryCards() {
       <CategoryCard />
     </View>
   );
-}
+});
 
 function renderEvent({ item, index, section }: SectionListRenderItemInfo<ReviewEvent>) {
   return <EventRow event={item} isFirst={index === 0} isLast={index === section.data.length - 1} />;

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
@@ -24,8 +24,8 @@ import { TotalDetails } from './TotalDetails';
 const CANCELLED_HEADER = 'cancelledHeader';
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 
-/** The rows that fit below the total card on a large phone. */
-const INITIAL_ROW_COUNT = 6;
+/** The rows that fit below the total card and one notice. Later rows fade in. */
+const INITIAL_ROW_COUNT = 4;
 
 type ListItem = Subscription | typeof CANCELLED_HEADER;
 
@@ -79,7 +79,7 @@ export function SubscriptionList() {
   );
 }
 
-function ListHeader() {
+const ListHeader = memo(function ListHeader() {
   return (
     <>
       <View style={styles.cards}>
@@ -91,7 +91,7 @@ function ListHeader() {
       <ListTitle />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/primitives/Button';
@@ -20,7 +21,10 @@ interface CheckInCardProps {
   isCompact: boolean;
 }
 
-export function CheckInCard({ subscriptions, isCompact }: CheckInCardProps) {
+export const CheckInCard = memo(function CheckInCard({
+  subscriptions,
+  isCompact,
+}: CheckInCardProps) {
   const { t } = useLocalization();
   const openSheet = useFlowStore((state) => state.openSheet);
   const title = t('review.checkIn.title', { count: subscriptions.length });
@@ -57,7 +61,7 @@ export function CheckInCard({ subscriptions, isCompact }: CheckInCardProps) {
       <Button label={t('review.checkIn.startFirst')} onPress={startCheckIn} style={styles.button} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.xl },
