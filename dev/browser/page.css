@@ -29,12 +29,13 @@ body,
 }
 
 /* A phone draws no focus ring and keeps no space for a scroll bar. */
-body:not(:has(.workbench)) * {
+div {
   scrollbar-width: none;
+}
 
-  &:is(input, textarea) {
-    outline: none;
-  }
+input[dir],
+textarea[dir] {
+  outline: none;
 }
 
 /* react-native-safe-area-context measures the insets as the padding of this hidden element. */
