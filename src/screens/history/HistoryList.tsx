@@ -17,7 +17,7 @@ import { NoEventsCard } from './NoEventsCard';
 import { SavedCard } from './SavedCard';
 
 /** The cards above the events fill a phone's first screen. */
-const INITIAL_ITEM_COUNT = 3;
+const INITIAL_ITEM_COUNT = 6;
 
 const SummaryCards = memo(function SummaryCards() {
   return (

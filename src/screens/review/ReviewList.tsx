@@ -18,7 +18,7 @@ import { useSelectionContext } from './selectionContext';
 import { SuggestionCard, type SuggestionCardProps } from './SuggestionCard';
 
 /** A group's header and the cards that fit below the summary on a large phone. */
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 5;
 
 function SelectableCard({ suggestion }: Pick<SuggestionCardProps, 'suggestion'>) {
   const { selection, toggleSelection } = useSelectionContext();
