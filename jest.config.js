@@ -20,10 +20,8 @@ module.exports = {
     './test/setup/consoleErrors.ts',
   ],
   moduleNameMapper: {
-    // Metro uses these sources. Jest would pick the CommonJS builds, whose worklets do not work.
+    // Metro uses the source. Jest would pick the CommonJS build, whose worklets do not work.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
