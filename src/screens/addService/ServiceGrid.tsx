@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 
 import { useScrollContentStyle } from '../../components/layout/contentColumn';
@@ -50,11 +50,15 @@ export const ServiceGrid = memo(function ServiceGrid(props: ServiceGridProps) {
   const catalog = useAppStore(selectCatalog);
   const listRef = useRef<FlatList<GridRow>>(null);
 
-  const rows = listServiceSections(catalog, query, filter).flatMap((section) =>
-    splitIntoGridRows(section.services, theme).map((services, rowIndex) => ({
-      sectionKey: rowIndex === 0 ? section.key : null,
-      services,
-    })),
+  const rows = useMemo(
+    () =>
+      listServiceSections(catalog, query, filter).flatMap((section) =>
+        splitIntoGridRows(section.services, theme).map((services, rowIndex) => ({
+          sectionKey: rowIndex === 0 ? section.key : null,
+          services,
+        })),
+      ),
+    [catalog, query, filter, theme],
   );
 
   // A keystroke renders the first screen of results, and the rest follows at a lower priority.
