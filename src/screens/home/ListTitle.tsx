@@ -8,6 +8,7 @@ import { sortOrderSchema } from '../../domain/settings/settingsSchema';
 import { useScreenSheet } from '../../flows/useScreenSheet';
 import { formatInteger } from '../../i18n/formatters';
 import { useLocalization } from '../../i18n/localization';
+import { selectSortOrder } from '../../store/selectors/stateSelectors';
 import { selectListedSubscriptions } from '../../store/selectors/subscriptionSelectors';
 import { useAppActions, useAppStore } from '../../store/useAppStore';
 import { spacing } from '../../theme/tokens';
@@ -17,7 +18,7 @@ export function ListTitle() {
   const { t } = useLocalization();
   const { updateSettings } = useAppActions();
   const rowCount = useAppStore((state) => selectListedSubscriptions(state).length);
-  const sortOrder = useAppStore((state) => state.data.settings.sortOrder);
+  const sortOrder = useAppStore(selectSortOrder);
   const [openSheet, setOpenSheet] = useScreenSheet<'sort'>();
   const sortLabel = t(`home.sortOrder.${sortOrder}`);
 

@@ -7,7 +7,7 @@ import { useScrollContentStyle } from '../../components/layout/contentColumn';
 import { sortSubscriptions } from '../../domain/subscriptions/sortSubscriptions';
 import type { Subscription } from '../../domain/subscriptions/subscriptionSchema';
 import { useLocalization } from '../../i18n/localization';
-import { selectCatalog } from '../../store/selectors/stateSelectors';
+import { selectCatalog, selectSortOrder } from '../../store/selectors/stateSelectors';
 import {
   selectCancelledSubscriptions,
   selectListedSubscriptions,
@@ -32,7 +32,7 @@ type ListItem = Subscription | typeof CANCELLED_HEADER;
 function useListItems(isCancelledExpanded: boolean): ListItem[] {
   const { language } = useLocalization();
   const catalog = useAppStore(selectCatalog);
-  const sortOrder = useAppStore((state) => state.data.settings.sortOrder);
+  const sortOrder = useAppStore(selectSortOrder);
   const listed = useAppStore(selectListedSubscriptions);
   const cancelled = useAppStore(selectCancelledSubscriptions);
 

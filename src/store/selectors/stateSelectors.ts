@@ -7,6 +7,7 @@ export const selectIsStorageReadable = (state: AppStoreState) =>
 export const selectSettings = (state: AppStoreState) => state.data.settings;
 export const selectStatus = (state: AppStoreState) => state.data.settings.status;
 export const selectIsLockEnabled = (state: AppStoreState) => state.data.settings.lockEnabled;
+export const selectSortOrder = (state: AppStoreState) => state.data.settings.sortOrder;
 export const selectIsPlus = (state: AppStoreState) => state.data.settings.plus;
 export const selectRecords = (state: AppStoreState) => state.data.subscriptions;
 export const selectAppliedChanges = (state: AppStoreState) => state.data.appliedChanges;
